@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { locationSchema } from './locations';
+import { colorSchema, meetingKindSchema } from './meeting-types';
+import { hostSchema } from './users';
+
+export const participantSchema = v.object({
+  id: v.string(),
+  clientId: v.string(),
+  name: v.string(),
+  email: v.nullable(v.string()),
+  phoneE164: v.nullable(v.string()),
+  timeZone: v.string(),
+  note: v.string(),
+  status: v.picklist(['invited', 'accepted', 'declined']),
+});
+export type Participant = v.InferOutput<typeof participantSchema>;
+
+export const emailDeliverySchema = v.object({
+  id: v.string(),
+  recipientName: v.string(),
+  status: v.picklist(['pending', 'sent', 'failed']),
+});
+
+export const historyEntrySchema = v.object({
+  id: v.string(),
+  at: v.string(),
+  /** The name of the person who acted. */
+  by: v.string(),
+  action: v.picklist(['created', 'participant_joined']),
+  emails: v.array(emailDeliverySchema),
+});
+export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
+
+export const bookingSchema = v.object({
+  id: v.string(),
+  meetingTypeId: v.string(),
+  meetingTypeName: v.string(),
+  kind: meetingKindSchema,
+  color: colorSchema,
+  orgId: v.nullable(v.string()),
+  hosts: v.array(hostSchema),
+  title: v.string(),
+  start: v.string(),
+  end: v.string(),
+  status: v.picklist(['confirmed', 'rescheduled', 'cancelled', 'completed']),
+  location: locationSchema,
+  maxParticipants: v.number(),
+  participants: v.array(participantSchema),
+  notes: v.string(),
+  cancelReason: v.nullable(v.string()),
+  history: v.array(historyEntrySchema),
+  /** Increases with every change by a host or a participant. */
+  version: v.number(),
+});
+export type Booking = v.InferOutput<typeof bookingSchema>;
+
+/** A declined participant holds no seat. */
+export function countTakenSeats(participants: Pick<Participant, 'status'>[]): number {
+  return participants.filter(({ status }) => status !== 'declined').length;
+}

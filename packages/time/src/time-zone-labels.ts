@@ -1,0 +1,63 @@
+import englishCountryNames from 'i18n-iso-countries/langs/en.json';
+import moment from 'moment-timezone';
+import { getUtcOffsetMin } from './time-zones';
+
+export interface TimeZoneOption {
+  timeZone: string;
+  city: string;
+  countryNames: string[];
+}
+
+/** Browsers and phones still report these former IANA names. */
+const RENAMED_CITIES: Record<string, string> = {
+  Calcutta: 'Kolkata',
+  Godthab: 'Nuuk',
+  Katmandu: 'Kathmandu',
+  Kiev: 'Kyiv',
+  Rangoon: 'Yangon',
+  Saigon: 'Ho Chi Minh',
+};
+
+export function getTimeZoneCity(timeZone: string): string {
+  // The sign of an "Etc/GMT+5" name is the opposite of its offset.
+  if (timeZone.startsWith('Etc/')) return getUtcOffsetMin(0, timeZone) === 0 ? 'UTC' : formatUtcOffset(0, timeZone);
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return RENAMED_CITIES[city] ?? city;
+}
+
+/** Formats the offset at `instant`: "GMT", "GMT+5:30", "GMT−5". */
+export function formatUtcOffset(instant: number, timeZone: string): string {
+  const offsetMin = getUtcOffsetMin(instant, timeZone);
+  if (offsetMin === 0) return 'GMT';
+  const minutes = Math.abs(offsetMin) % 60;
+  const minutesSuffix = minutes === 0 ? '' : `:${minutes}`;
+  return `GMT${offsetMin > 0 ? '+' : '−'}${Math.floor(Math.abs(offsetMin) / 60)}${minutesSuffix}`;
+}
+
+/** Formats a zone as "Berlin (GMT+1)". */
+export function formatTimeZone(instant: number, timeZone: string): string {
+  return `${getTimeZoneCity(timeZone)} (${formatUtcOffset(instant, timeZone)})`;
+}
+
+/** Lists the English names of an ISO 3166 alpha-2 country, the usual one first. */
+export function listCountryNames(countryCode: string): string[] {
+  const namesByCode: Record<string, string | string[]> = englishCountryNames.countries;
+  return [namesByCode[countryCode] ?? []].flat();
+}
+
+/** Lists UTC and each inhabited zone, sorted by city. */
+export function listTimeZoneOptions(): TimeZoneOption[] {
+  const countryCodesByZone = new Map<string, string[]>([['UTC', []]]);
+  for (const countryCode of moment.tz.countries()) {
+    for (const timeZone of moment.tz.zonesForCountry(countryCode)) {
+      countryCodesByZone.set(timeZone, [...(countryCodesByZone.get(timeZone) ?? []), countryCode]);
+    }
+  }
+  return [...countryCodesByZone]
+    .map(([timeZone, countryCodes]) => ({
+      timeZone,
+      city: getTimeZoneCity(timeZone),
+      countryNames: countryCodes.flatMap(listCountryNames),
+    }))
+    .sort((first, second) => (first.city < second.city ? -1 : 1));
+}
