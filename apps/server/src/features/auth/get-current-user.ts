@@ -1,0 +1,30 @@
+import type { User } from '@repo/contracts';
+import type { UserContext } from '../../context';
+import { buildProfileUrl } from './profiles';
+
+async function loadOrganizationSummary(context: UserContext): Promise<User['organization']> {
+  const { membership } = context.actor;
+  const organization = membership && (await context.collections.organizations.findOne({ _id: membership.orgId }));
+  if (!organization) return null;
+  return {
+    id: organization._id,
+    name: organization.name,
+    profileUrl: buildProfileUrl(context, organization.handle),
+    role: membership.role,
+  };
+}
+
+export async function getCurrentUser(context: UserContext): Promise<User> {
+  const { _id: id, email, displayName, timeZone, handle, passwordHash, notificationSettings } = context.actor.user;
+  return {
+    id,
+    email,
+    displayName,
+    timeZone,
+    handle,
+    notificationSettings,
+    profileUrl: buildProfileUrl(context, handle),
+    hasPassword: passwordHash !== null,
+    organization: await loadOrganizationSummary(context),
+  };
+}

@@ -1,0 +1,3 @@
+import { sendVerificationEmailJob } from './request-verification';
+
+export const AUTH_JOBS = [sendVerificationEmailJob];

@@ -1,0 +1,76 @@
+import type { HistoryEntry, MeetingKind, MeetingLocation, Participant } from '@repo/contracts';
+import type { PaletteName } from '@repo/design-tokens';
+import type { Buffers } from '@repo/scheduling';
+import type { IndexDescription } from 'mongodb';
+
+/** A host is stored by id, so that the history follows a rename and outlives the account without its name. */
+export type BookingActor = { userId: string } | { name: string };
+
+export interface EmailDeliveryDocument {
+  id: string;
+  recipient: BookingActor;
+  status: HistoryEntry['emails'][number]['status'];
+}
+
+export interface HistoryEntryDocument {
+  id: string;
+  at: Date;
+  by: BookingActor;
+  action: HistoryEntry['action'];
+  emails: EmailDeliveryDocument[];
+}
+
+/** A booking copies what it needs from its meeting type, so later changes to the type leave it as it is. */
+export interface BookingDocument extends Buffers {
+  _id: string;
+  meetingTypeId: string;
+  meetingTypeName: string;
+  kind: MeetingKind;
+  color: PaletteName;
+  ownerId: string;
+  orgId: string | null;
+  hostIds: string[];
+  title: string;
+  start: Date;
+  end: Date;
+  /** `completed` is derived from `end` when a booking is read. */
+  status: 'confirmed' | 'rescheduled' | 'cancelled';
+  location: MeetingLocation;
+  maxParticipants: number;
+  participants: Participant[];
+  notes: string;
+  cancelReason: string | null;
+  history: HistoryEntryDocument[];
+  /** The SEQUENCE of its iCalendar event. */
+  sequence: number;
+  version: number;
+  createdAt: Date;
+}
+
+/** Matches the bookings that block time. */
+export const ACTIVE_STATUS_FILTER: { $in: BookingDocument['status'][] } = { $in: ['confirmed', 'rescheduled'] };
+
+export interface HostLockDocument {
+  /** The host's user id. */
+  _id: string;
+  version: number;
+}
+
+export interface IdempotencyKeyDocument {
+  _id: string;
+  bookingId: string;
+  expiresAt: Date;
+}
+
+export const INDEXES: Record<'bookings' | 'hostLocks' | 'idempotencyKeys', IndexDescription[]> = {
+  bookings: [
+    { key: { hostIds: 1, start: 1 } },
+    { key: { hostIds: 1, orgId: 1, status: 1, start: 1, _id: 1 } },
+    { key: { ownerId: 1, orgId: 1, status: 1, start: 1, _id: 1 } },
+    { key: { orgId: 1, status: 1, start: 1, _id: 1 } },
+    { key: { meetingTypeId: 1, start: 1 } },
+    { key: { 'participants.clientId': 1, start: 1 } },
+  ],
+  hostLocks: [],
+  idempotencyKeys: [{ key: { expiresAt: 1 }, expireAfterSeconds: 0 }],
+};

@@ -1,0 +1,3 @@
+import type { App } from '../../http/app';
+
+export function registerCalendarFeedRoutes(_app: App): void {}

@@ -1,0 +1,14 @@
+import type { UserContext } from '../../context';
+import { requireFound } from '../../http/api-error';
+import { buildHostVisibilityFilter } from '../../permissions';
+import type { MeetingTypeDocument } from './collections';
+
+export async function loadVisibleMeetingType(
+  { collections, session, actor }: UserContext,
+  meetingTypeId: string,
+): Promise<MeetingTypeDocument> {
+  return requireFound(
+    await collections.meetingTypes.findOne({ _id: meetingTypeId, ...buildHostVisibilityFilter(actor) }, { session }),
+    'meeting type',
+  );
+}

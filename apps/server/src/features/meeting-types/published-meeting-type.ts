@@ -1,0 +1,41 @@
+import type { Interval } from '@repo/scheduling';
+import type { Context } from '../../context';
+import { ApiError } from '../../http/api-error';
+import { areTokensEqual } from '../../tokens';
+import { findProfileByHandle, type Profile } from '../auth/profiles';
+import type { MeetingTypeDocument } from './collections';
+
+/** A meeting type as an invitee reached it: by handle and slug, or through a share link. */
+export interface PublishedMeetingType {
+  meetingType: MeetingTypeDocument;
+  profile: Profile;
+  /** The path of its booking page. */
+  path: string;
+  /** The secret token that links between its pages must carry. */
+  token?: string;
+  /** Restricts slot starts to a share link's date range. */
+  allowedInterval?: Interval;
+  /** The zone of its pages until the visitor's is known. */
+  defaultTimeZone: string;
+}
+
+/** An unknown type, an inactive one and a secret one without its token all give the same error. */
+export async function loadPublishedMeetingType(
+  context: Context,
+  { handle, slug, token = '' }: { handle: string; slug: string; token?: string },
+): Promise<PublishedMeetingType> {
+  const profile = await findProfileByHandle(context, handle);
+  const meetingType =
+    profile &&
+    (await context.collections.meetingTypes.findOne({ profileId: profile.id, slug: slug.toLowerCase(), active: true }));
+  if (!meetingType || (meetingType.secretToken !== null && !areTokensEqual(meetingType.secretToken, token))) {
+    throw new ApiError('not_found', 'meeting type not found');
+  }
+  return {
+    meetingType,
+    profile,
+    path: `/${profile.handle}/${meetingType.slug}`,
+    token: meetingType.secretToken ?? undefined,
+    defaultTimeZone: profile.timeZone,
+  };
+}

@@ -1,0 +1,124 @@
+import { countTakenSeats, LIMITS } from '@repo/contracts';
+import type { Buffers, Interval, SlotInput, SlotSchedule } from '@repo/scheduling';
+import { DAY_MS, MINUTE_MS } from '@repo/time';
+import type { Context } from '../../context';
+import { ACTIVE_STATUS_FILTER, type BookingDocument } from '../bookings/collections';
+import type { ScheduleDocument } from '../schedules/collections';
+import type { SlotCriteria } from './slot-criteria';
+
+export interface BookedInterval extends Interval, Buffers {
+  id: string;
+  meetingTypeId: string;
+  hostIds: string[];
+  takenSeatCount: number;
+}
+
+/** The slot input of hosts who must all be free. */
+export interface HostCalendar extends SlotInput {
+  hostIds: string[];
+  bookings: BookedInterval[];
+}
+
+/** The largest distance between the starts of two meetings that conflict. */
+const CONFLICT_MARGIN_MS = (LIMITS.maxDurationMin + LIMITS.maxBufferMin) * MINUTE_MS;
+
+const BOOKING_PROJECTION = { start: 1, end: 1, bufferBeforeMin: 1, bufferAfterMin: 1, meetingTypeId: 1, hostIds: 1 };
+
+async function loadBookings(
+  { collections, session }: Context,
+  criteria: SlotCriteria,
+  from: Date,
+  to: Date,
+): Promise<BookedInterval[]> {
+  const projection = criteria.group ? { ...BOOKING_PROJECTION, 'participants.status': 1 } : BOOKING_PROJECTION;
+  const bookings = await collections.bookings
+    .find(
+      { hostIds: { $in: criteria.hostIds }, start: { $gte: from, $lt: to }, status: ACTIVE_STATUS_FILTER },
+      { session },
+    )
+    .project<Pick<BookingDocument, '_id' | keyof typeof BOOKING_PROJECTION> & Partial<BookingDocument>>(projection)
+    .toArray();
+  return bookings
+    .filter((booking) => booking._id !== criteria.ignoredBookingId)
+    .map(({ _id: id, start, end, bufferBeforeMin, bufferAfterMin, meetingTypeId, hostIds, participants = [] }) => ({
+      id,
+      start: start.getTime(),
+      end: end.getTime(),
+      bufferBeforeMin,
+      bufferAfterMin,
+      meetingTypeId,
+      hostIds,
+      takenSeatCount: countTakenSeats(participants),
+    }));
+}
+
+async function loadBusyBlocks(
+  { collections, session }: Context,
+  hostIds: string[],
+  from: Date,
+  to: Date,
+): Promise<(Interval & { userId: string })[]> {
+  const busyBlocks = await collections.busyBlocks
+    .find(
+      { userId: { $in: hostIds }, start: { $lt: to }, end: { $gt: from } },
+      { session, projection: { _id: 0, userId: 1, start: 1, end: 1 } },
+    )
+    .toArray();
+  return busyBlocks.map(({ userId, start, end }) => ({ userId, start: start.getTime(), end: end.getTime() }));
+}
+
+function loadSchedules(
+  { collections, session }: Context,
+  { scheduleId, hostIds }: SlotCriteria,
+): Promise<ScheduleDocument[]> {
+  const filter = scheduleId ? { _id: scheduleId } : { ownerId: { $in: hostIds }, isGlobal: true };
+  return collections.schedules.find(filter, { session }).toArray();
+}
+
+function addHolidayDates(
+  { holidaySource }: Context,
+  schedule: ScheduleDocument,
+  { start, end }: Interval,
+): SlotSchedule {
+  const holidayDates: string[] = [];
+  // Two days of margin cover the zone's offset and a slot that crosses midnight.
+  const lastYear = new Date(end + 2 * DAY_MS).getUTCFullYear();
+  for (
+    let year = new Date(start - 2 * DAY_MS).getUTCFullYear();
+    schedule.holidayCountry && year <= lastYear;
+    year += 1
+  ) {
+    holidayDates.push(...(holidaySource.listHolidays(schedule.holidayCountry, year) ?? []).map(({ date }) => date));
+  }
+  return { ...schedule, holidayDates };
+}
+
+/** Returns one calendar for collective hosts, or one for each round-robin host. */
+export async function loadHostCalendars(
+  context: Context,
+  criteria: SlotCriteria,
+  queryInterval: Interval,
+): Promise<HostCalendar[]> {
+  const from = new Date(queryInterval.start - CONFLICT_MARGIN_MS);
+  const to = new Date(queryInterval.end + CONFLICT_MARGIN_MS);
+  const schedules = await loadSchedules(context, criteria);
+  const bookings = await loadBookings(context, criteria, from, to);
+  const busyBlocks = await loadBusyBlocks(context, criteria.hostIds, from, to);
+
+  const hostGroups =
+    criteria.hostMode === 'round_robin' ? criteria.hostIds.map((hostId) => [hostId]) : [criteria.hostIds];
+  return hostGroups.map((hostIds) => {
+    const hostSchedules = criteria.scheduleId
+      ? schedules
+      : hostIds.flatMap((hostId) => schedules.filter(({ ownerId }) => ownerId === hostId));
+    return {
+      hostIds,
+      now: context.clock.getNow().getTime(),
+      queryInterval,
+      slotRules: criteria.slotRules,
+      schedules: hostSchedules.map((schedule) => addHolidayDates(context, schedule, queryInterval)),
+      bookings: bookings.filter((booking) => booking.hostIds.some((hostId) => hostIds.includes(hostId))),
+      busyBlocks: busyBlocks.filter(({ userId }) => hostIds.includes(userId)),
+    };
+  });
+}

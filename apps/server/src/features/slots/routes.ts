@@ -1,0 +1,17 @@
+import { endpoints } from '@repo/contracts';
+import type { App } from '../../http/app';
+import { registerRoute } from '../../http/register-route';
+import { loadVisibleMeetingType } from '../meeting-types/load-meeting-type';
+import { loadPublishedMeetingType } from '../meeting-types/published-meeting-type';
+import { querySlots } from './list-free-slots';
+import { buildSlotCriteria } from './slot-criteria';
+
+export function registerSlotRoutes(app: App): void {
+  registerRoute(app, endpoints.listPublicSlots, async (context, { params, query }) => {
+    const { meetingType } = await loadPublishedMeetingType(context, { ...params, token: query.token });
+    return querySlots(context, buildSlotCriteria(meetingType), query);
+  });
+  registerRoute(app, endpoints.listSlots, async (context, { params, query }) =>
+    querySlots(context, buildSlotCriteria(await loadVisibleMeetingType(context, params.id)), query),
+  );
+}

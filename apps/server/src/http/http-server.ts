@@ -1,0 +1,32 @@
+import { getRequestListener } from '@hono/node-server';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export interface FetchApp {
+  fetch: Parameters<typeof getRequestListener>[0];
+}
+
+export interface HttpServer {
+  port: number;
+  /** Stops accepting connections and waits for requests in flight. */
+  close: () => Promise<void>;
+}
+
+const IDLE_CONNECTION_SWEEP_MS = 50;
+const CLOSE_TIMEOUT_MS = 10_000;
+
+export async function startHttpServer(app: FetchApp, address: { port: number; host?: string }): Promise<HttpServer> {
+  const server = createServer(getRequestListener(app.fetch)).listen(address);
+  await once(server, 'listening');
+
+  async function closeServer(): Promise<void> {
+    const sweepTimer = setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
+    const forceTimer = setTimeout(() => server.closeAllConnections(), CLOSE_TIMEOUT_MS);
+    await once(server.close(), 'close');
+    clearInterval(sweepTimer);
+    clearTimeout(forceTimer);
+  }
+
+  return { port: (server.address() as AddressInfo).port, close: closeServer };
+}

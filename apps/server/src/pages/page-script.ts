@@ -1,0 +1,15 @@
+/**
+ * The only script of the public pages, which also work without it. It reloads a page that has a time zone selector
+ * in the visitor's zone, and submits that selector on change.
+ */
+export const PAGE_SCRIPT = `
+const select = document.querySelector('select[name=tz]');
+if (select) {
+  const url = new URL(location.href);
+  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  if (!url.searchParams.has('tz') && timeZone && timeZone !== select.value) {
+    url.searchParams.set('tz', timeZone);
+    location.replace(url);
+  }
+  select.addEventListener('change', () => select.form.submit());
+}`;
