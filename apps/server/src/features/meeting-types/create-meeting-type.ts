@@ -1,32 +1,50 @@
 import type { MeetingType, MeetingTypeInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { createId } from '../../database/create-id';
-import { resolveOrgId } from '../../permissions';
+import { runTransaction } from '../../database/run-transaction';
 import type { MeetingTypeDocument } from './collections';
 import { presentMeetingType } from './present-meeting-types';
+import { createDefaultHosting } from './resolve-hosting';
+import { resolveSettings, type MeetingTypeSettings } from './resolve-settings';
 import { generateSlug, rethrowSlugConflict } from './slugs';
 
-export async function createMeetingType(context: UserContext, input: MeetingTypeInput): Promise<MeetingType> {
-  const { actor, collections, clock } = context;
+/** Inserts a type that the caller owns. A null `slug` is generated from the name. */
+export async function insertMeetingType(
+  context: UserContext,
+  settings: MeetingTypeSettings,
+  slug: string | null,
+): Promise<MeetingTypeDocument> {
+  const { actor, collections, clock, session } = context;
   const ownerId = actor.user._id;
+  const profileId = settings.orgId !== null && settings.hostIds.length > 1 ? settings.orgId : ownerId;
   const meetingType: MeetingTypeDocument = {
-    ...input,
+    ...settings,
     _id: createId(),
     ownerId,
-    orgId: resolveOrgId(actor),
-    profileId: ownerId,
-    slug: input.slug ?? (await generateSlug(context, ownerId, input.name)),
-    hostIds: [ownerId],
-    hostMode: 'collective',
-    kind: 'one_on_one',
-    maxParticipants: 1,
-    scheduleId: null,
-    secretToken: null,
-    poll: null,
+    profileId,
+    slug: slug ?? (await generateSlug(context, profileId, settings.name)),
     bookingCount: 0,
     lastAssignments: {},
     createdAt: clock.getNow(),
   };
-  await collections.meetingTypes.insertOne(meetingType).catch(rethrowSlugConflict);
+  await collections.meetingTypes.insertOne(meetingType, { session }).catch(rethrowSlugConflict);
+  return meetingType;
+}
+
+export async function createMeetingType(
+  context: UserContext,
+  { slug, ...input }: MeetingTypeInput,
+): Promise<MeetingType> {
+  const defaults = {
+    ...createDefaultHosting(context, input),
+    kind: 'one_on_one',
+    maxParticipants: 1,
+    hostMode: 'collective',
+    secretToken: null,
+    poll: null,
+  } as const;
+  const meetingType = await runTransaction(context, async (transaction) =>
+    insertMeetingType(transaction, await resolveSettings(transaction, defaults, input), slug),
+  );
   return presentMeetingType(context, meetingType);
 }

@@ -1,6 +1,6 @@
 import type { UserContext } from '../../context';
 import { requireFound } from '../../http/api-error';
-import { buildHostVisibilityFilter } from '../../permissions';
+import { assertCanEditRecord, buildHostVisibilityFilter } from '../../permissions';
 import type { MeetingTypeDocument } from './collections';
 
 export async function loadVisibleMeetingType(
@@ -11,4 +11,13 @@ export async function loadVisibleMeetingType(
     await collections.meetingTypes.findOne({ _id: meetingTypeId, ...buildHostVisibilityFilter(actor) }, { session }),
     'meeting type',
   );
+}
+
+export async function loadEditableMeetingType(
+  context: UserContext,
+  meetingTypeId: string,
+): Promise<MeetingTypeDocument> {
+  const meetingType = await loadVisibleMeetingType(context, meetingTypeId);
+  assertCanEditRecord(context.actor, meetingType);
+  return meetingType;
 }

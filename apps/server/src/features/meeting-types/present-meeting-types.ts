@@ -3,20 +3,30 @@ import type { UserContext } from '../../context';
 import { requireFound } from '../../http/api-error';
 import { canEditRecord } from '../../permissions';
 import { buildProfileUrl, loadUsers, presentHost } from '../auth/profiles';
+import type { PollVoteDocument } from '../polls/collections';
+import { presentPoll } from '../polls/present-poll';
 import type { MeetingTypeDocument } from './collections';
+import { isDurationLocked, isKindLocked } from './locked-fields';
 
 export async function presentMeetingTypes(
   context: UserContext,
   meetingTypes: MeetingTypeDocument[],
 ): Promise<MeetingType[]> {
-  const { actor, collections } = context;
-  const [usersById, organization] = await Promise.all([
+  const { actor, collections, clock } = context;
+  const pollIds = meetingTypes.filter(({ poll }) => poll).map(({ _id }) => _id);
+  const [usersById, organization, votes] = await Promise.all([
     loadUsers(
       context,
       meetingTypes.flatMap(({ hostIds, profileId }) => [...hostIds, profileId]),
     ),
     actor.membership && collections.organizations.findOne({ _id: actor.membership.orgId }),
+    collections.pollVotes
+      .find({ meetingTypeId: { $in: pollIds } })
+      .project<Pick<PollVoteDocument, 'meetingTypeId' | 'slotStarts'>>({ meetingTypeId: 1, slotStarts: 1 })
+      .toArray(),
   ]);
+  const votesByPollId = new Map<string, typeof votes>(pollIds.map((pollId) => [pollId, []]));
+  for (const vote of votes) votesByPollId.get(vote.meetingTypeId)?.push(vote);
   return meetingTypes.map((meetingType) => {
     const { handle } = requireFound(usersById.get(meetingType.profileId) ?? organization, 'profile');
     return {
@@ -28,6 +38,9 @@ export async function presentMeetingTypes(
         token: meetingType.secretToken ?? undefined,
       }),
       canEdit: canEditRecord(actor, meetingType),
+      isKindLocked: isKindLocked(meetingType),
+      isDurationLocked: isDurationLocked(meetingType),
+      poll: meetingType.poll && presentPoll(meetingType.poll, votesByPollId.get(meetingType._id) ?? [], clock.getNow()),
     };
   });
 }

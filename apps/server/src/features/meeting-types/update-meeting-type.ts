@@ -1,20 +1,20 @@
 import type { MeetingType, MeetingTypeInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
-import { assertCanEditRecord } from '../../permissions';
-import { loadVisibleMeetingType } from './load-meeting-type';
-import { presentMeetingType } from './present-meeting-types';
-import { rethrowSlugConflict } from './slugs';
+import { deleteVotesForRemovedCandidates } from '../polls/delete-votes';
+import { editMeetingType } from './edit-meeting-type';
+import { assertLockedFieldsUnchanged } from './locked-fields';
+import { resolveSettings } from './resolve-settings';
 
-export async function updateMeetingType(
+export function updateMeetingType(
   context: UserContext,
   meetingTypeId: string,
-  input: MeetingTypeInput,
+  { slug, ...input }: MeetingTypeInput,
 ): Promise<MeetingType> {
-  const meetingType = await loadVisibleMeetingType(context, meetingTypeId);
-  assertCanEditRecord(context.actor, meetingType);
-  const changes = { ...input, slug: input.slug ?? meetingType.slug };
-  await context.collections.meetingTypes
-    .updateOne({ _id: meetingTypeId }, { $set: changes })
-    .catch(rethrowSlugConflict);
-  return presentMeetingType(context, { ...meetingType, ...changes });
+  return editMeetingType(context, meetingTypeId, async (stored, transaction) => {
+    assertLockedFieldsUnchanged(stored, { kind: input.kind ?? stored.kind, durationMin: input.durationMin });
+    const settings = await resolveSettings(transaction, stored, input);
+    if (stored.poll && settings.poll)
+      await deleteVotesForRemovedCandidates(transaction, meetingTypeId, stored.poll, settings.poll);
+    return { ...settings, slug: slug ?? stored.slug };
+  });
 }

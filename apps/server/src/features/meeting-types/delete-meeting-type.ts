@@ -1,0 +1,26 @@
+import type { UserContext } from '../../context';
+import { runTransaction } from '../../database/run-transaction';
+import { ApiError } from '../../http/api-error';
+import { ACTIVE_STATUS_FILTER } from '../bookings/collections';
+import { loadEditableMeetingType } from './load-meeting-type';
+
+/** A concurrent booking increments the type's `bookingCount`, so one of the two transactions retries and is refused. */
+export function deleteMeetingType(context: UserContext, meetingTypeId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { collections, clock, session } = transaction;
+    await loadEditableMeetingType(transaction, meetingTypeId);
+    const futureBooking = await collections.bookings.findOne(
+      { meetingTypeId, status: ACTIVE_STATUS_FILTER, end: { $gt: clock.getNow() } },
+      { session, sort: { start: -1 }, projection: { _id: 1 } },
+    );
+    if (futureBooking) {
+      throw new ApiError(
+        'has_future_bookings',
+        `meetingTypeId=${meetingTypeId} has an active booking that has not ended`,
+      );
+    }
+    await collections.meetingTypes.deleteOne({ _id: meetingTypeId }, { session });
+    await collections.pollVotes.deleteMany({ meetingTypeId }, { session });
+    await collections.shareLinks.deleteMany({ meetingTypeId }, { session });
+  });
+}

@@ -1,0 +1,36 @@
+import type { MeetingType } from '@repo/contracts';
+import type { UserContext } from '../../context';
+import { runTransaction } from '../../database/run-transaction';
+import type { MeetingTypeDocument } from './collections';
+import { loadEditableMeetingType } from './load-meeting-type';
+import { presentMeetingType } from './present-meeting-types';
+import { rethrowSlugConflict } from './slugs';
+
+type MeetingTypeChanges = Partial<MeetingTypeDocument>;
+
+/**
+ * Stores the result of `computeChanges` in the transaction that read the type, so that a concurrent booking or vote
+ * conflicts with it. A new `secretToken` ends the type's share links.
+ */
+export async function editMeetingType(
+  context: UserContext,
+  meetingTypeId: string,
+  computeChanges: (
+    stored: MeetingTypeDocument,
+    transaction: UserContext,
+  ) => MeetingTypeChanges | Promise<MeetingTypeChanges>,
+): Promise<MeetingType> {
+  const meetingType = await runTransaction(context, async (transaction) => {
+    const { collections, session } = transaction;
+    const stored = await loadEditableMeetingType(transaction, meetingTypeId);
+    const changes = await computeChanges(stored, transaction);
+    await collections.meetingTypes
+      .updateOne({ _id: meetingTypeId }, { $set: changes }, { session })
+      .catch(rethrowSlugConflict);
+    if (changes.secretToken && changes.secretToken !== stored.secretToken) {
+      await collections.shareLinks.deleteMany({ meetingTypeId }, { session });
+    }
+    return { ...stored, ...changes };
+  });
+  return presentMeetingType(context, meetingType);
+}
