@@ -3,7 +3,7 @@ import { DARK_COLORS, LIGHT_COLORS, PRODUCT_NAME, RADIUS, type ThemeColors } fro
 import { raw } from 'hono/html';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { EmailMessage } from '../adapters/mailer';
-import type { EmailContent } from './email-content';
+import type { EmailContent, EmailLink, EmailLinkGroup } from './email-content';
 
 /** Light colors are inline, because some mail clients drop style sheets. These rules override them in dark mode. */
 function buildColorRules(colors: ThemeColors): string {
@@ -11,17 +11,20 @@ function buildColorRules(colors: ThemeColors): string {
 .card{background:${colors.surface}!important;color:${colors.text}!important}
 .muted{color:${colors.textMuted}!important}.rule{border-color:${colors.border}!important}.link{color:${colors.accent}!important}
 .primary{background:${colors.accent}!important;color:${colors.onAccent}!important}
+.chip{background:${colors.accentSoft}!important;color:${colors.accent}!important}
 .secondary{background:${colors.fill}!important;color:${colors.text}!important}`;
 }
 
 const BUTTON_STYLE = `display:inline-block;margin:8px 8px 0 0;padding:14px 20px;border-radius:${RADIUS.control}px;font-weight:600;text-decoration:none`;
 const PRIMARY_COLORS = `background:${LIGHT_COLORS.accent};color:${LIGHT_COLORS.onAccent}`;
 const SECONDARY_COLORS = `background:${LIGHT_COLORS.fill};color:${LIGHT_COLORS.text}`;
+const CHIP_STYLE = `display:inline-block;min-width:52px;margin:6px 6px 0 0;padding:11px 10px;border-radius:${RADIUS.chip}px;background:${LIGHT_COLORS.accentSoft};color:${LIGHT_COLORS.accent};font-weight:600;text-align:center;text-decoration:none`;
+const ROW_STYLE = `padding:12px 0;border-top:1px solid ${LIGHT_COLORS.border}`;
 const MUTED_STYLE = `color:${LIGHT_COLORS.textMuted};font-size:14px;line-height:19px`;
 
 function Detail({ label, value }: { label: string; value: string }): JSX.Element {
   return (
-    <div class="rule" style={`padding:12px 0;border-top:1px solid ${LIGHT_COLORS.border}`}>
+    <div class="rule" style={ROW_STYLE}>
       <div class="muted" style={MUTED_STYLE}>
         {label}
       </div>
@@ -38,7 +41,21 @@ function Detail({ label, value }: { label: string; value: string }): JSX.Element
   );
 }
 
-function EmailDocument({ subject, heading, paragraphs, code, details, actions, footnote }: EmailContent): JSX.Element {
+function LinkGroup({ title, links }: EmailLinkGroup): JSX.Element {
+  return (
+    <div class="rule" style={ROW_STYLE}>
+      <div style="font-weight:600">{title}</div>
+      {links.map(({ label, url }) => (
+        <a class="chip" href={url} style={CHIP_STYLE}>
+          {label}
+        </a>
+      ))}
+    </div>
+  );
+}
+
+function EmailDocument(content: EmailContent): JSX.Element {
+  const { subject, heading, paragraphs, code, details, linkGroups, actions, footnote } = content;
   return (
     <html lang="en">
       <head>
@@ -71,6 +88,9 @@ function EmailDocument({ subject, heading, paragraphs, code, details, actions, f
           {details?.map((detail) => (
             <Detail {...detail} />
           ))}
+          {linkGroups?.map((group) => (
+            <LinkGroup {...group} />
+          ))}
           {actions?.map(({ label, url }, index) => (
             <a
               href={url}
@@ -94,10 +114,17 @@ function EmailDocument({ subject, heading, paragraphs, code, details, actions, f
   );
 }
 
-function renderText({ heading, paragraphs, code, details = [], actions = [], footnote }: EmailContent): string {
+function formatLinkLines(links: EmailLink[]): string {
+  return links.map(({ label, url }) => `${label}: ${url}`).join('\n');
+}
+
+function renderText(content: EmailContent): string {
+  const { heading, paragraphs, code, details = [], linkGroups = [], actions = [], footnote } = content;
   const detailLines = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
-  const actionLines = actions.map(({ label, url }) => `${label}: ${url}`).join('\n');
-  return [heading, ...paragraphs, code, detailLines, actionLines, footnote].filter(Boolean).join('\n\n');
+  const groupBlocks = linkGroups.map(({ title, links }) => `${title}\n${formatLinkLines(links)}`);
+  return [heading, ...paragraphs, code, detailLines, ...groupBlocks, formatLinkLines(actions), footnote]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 export function renderEmail(content: EmailContent): Pick<EmailMessage, 'subject' | 'text' | 'html'> {
