@@ -8,6 +8,7 @@ export const participantSchema = v.object({
   clientId: v.string(),
   name: v.string(),
   email: v.nullable(v.string()),
+  /** In a response: the client's phone number, or else the one typed at booking. */
   phoneE164: v.nullable(v.string()),
   timeZone: v.string(),
   note: v.string(),
@@ -26,7 +27,26 @@ export const historyEntrySchema = v.object({
   at: v.string(),
   /** The name of the person who acted. */
   by: v.string(),
-  action: v.picklist(['created', 'participant_joined']),
+  action: v.picklist([
+    'created',
+    'edited',
+    'rescheduled',
+    'cancelled',
+    'reassigned',
+    'host_removed',
+    'participant_joined',
+    'participant_added',
+    'participant_accepted',
+    'participant_declined',
+    'participant_left',
+    'participant_removed',
+    'link_resent',
+    'reminder_sent',
+  ]),
+  /** The previous start, for `rescheduled`. */
+  fromStart: v.optional(v.string()),
+  /** The participant whom a `participant_*` action concerns. */
+  participantName: v.optional(v.string()),
   emails: v.array(emailDeliverySchema),
 });
 export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;

@@ -8,7 +8,7 @@ export type BookingActor = { userId: string } | { name: string };
 
 export interface EmailDeliveryDocument {
   id: string;
-  recipient: BookingActor;
+  recipient: { userId: string } | { name: string; email: string };
   status: HistoryEntry['emails'][number]['status'];
 }
 
@@ -17,6 +17,8 @@ export interface HistoryEntryDocument {
   at: Date;
   by: BookingActor;
   action: HistoryEntry['action'];
+  fromStart?: Date;
+  participantName?: string;
   emails: EmailDeliveryDocument[];
 }
 
@@ -38,12 +40,16 @@ export interface BookingDocument extends Buffers {
   location: MeetingLocation;
   maxParticipants: number;
   participants: Participant[];
+  /** Those who left or were removed. Their manage links show the booking as cancelled. */
+  formerParticipants?: Participant[];
   notes: string;
   cancelReason: string | null;
   history: HistoryEntryDocument[];
   /** The SEQUENCE of its iCalendar event. */
   sequence: number;
   version: number;
+  /** See `buildSearchPrefixes`. Queries for display leave it out. */
+  searchPrefixes?: string[];
   createdAt: Date;
 }
 
@@ -69,7 +75,10 @@ export const INDEXES: Record<'bookings' | 'hostLocks' | 'idempotencyKeys', Index
     { key: { ownerId: 1, orgId: 1, status: 1, start: 1, _id: 1 } },
     { key: { orgId: 1, status: 1, start: 1, _id: 1 } },
     { key: { meetingTypeId: 1, start: 1 } },
-    { key: { 'participants.clientId': 1, start: 1 } },
+    { key: { orgId: 1, searchPrefixes: 1, status: 1, start: 1, _id: 1 } },
+    { key: { 'participants.clientId': 1, start: 1, _id: 1 } },
+    { key: { 'participants.id': 1 } },
+    { key: { 'formerParticipants.id': 1 }, sparse: true },
   ],
   hostLocks: [],
   idempotencyKeys: [{ key: { expiresAt: 1 }, expireAfterSeconds: 0 }],

@@ -6,7 +6,10 @@ import { ApiError } from '../../http/api-error';
 import type { MeetingTypeDocument } from '../meeting-types/collections';
 import type { FreeSlot } from '../slots/list-free-slots';
 import type { BookingActor, BookingDocument } from './collections';
+import { listNoticesForEveryone } from './emails/notice-requests';
 import { recordBookingEvent } from './record-booking-event';
+import { scheduleReminders } from './reminders';
+import { buildSearchPrefixes } from './search-prefixes';
 
 /** Counts the booking on its type and returns its hosts. Refuses when the type changed after the slot check read it. */
 async function assignHosts(
@@ -39,12 +42,13 @@ export interface NewBooking {
   slot: FreeSlot;
   participants: Participant[];
   by: BookingActor;
+  notes?: string;
 }
 
 /** Call only from the `writeBooking` of `reserveSlot`. */
 export async function insertBooking(
   transaction: Context,
-  { meetingType, slot, participants, by }: NewBooking,
+  { meetingType, slot, participants, by, notes = '' }: NewBooking,
 ): Promise<string> {
   const { name, kind, color, ownerId, orgId, location, maxParticipants, bufferBeforeMin, bufferAfterMin } = meetingType;
   const booking: BookingDocument = {
@@ -65,14 +69,20 @@ export async function insertBooking(
     end: new Date(slot.start + meetingType.durationMin * MINUTE_MS),
     status: 'confirmed',
     participants,
-    notes: '',
+    notes,
     cancelReason: null,
     history: [],
     sequence: 0,
     version: 0,
+    searchPrefixes: buildSearchPrefixes({ title: name, meetingTypeName: name, participants }),
     createdAt: transaction.clock.getNow(),
   };
   await transaction.collections.bookings.insertOne(booking, { session: transaction.session });
-  await recordBookingEvent(transaction, booking, { action: 'created', by, participants });
+  await recordBookingEvent(transaction, booking, {
+    action: 'created',
+    by,
+    notices: listNoticesForEveryone('confirmed', booking),
+  });
+  await scheduleReminders(transaction, booking);
   return booking._id;
 }

@@ -1,3 +1,4 @@
 import { sendBookingEmailJob } from './emails/send-booking-email';
+import { REMINDER_JOBS } from './reminders';
 
-export const BOOKING_JOBS = [sendBookingEmailJob];
+export const BOOKING_JOBS = [sendBookingEmailJob, ...REMINDER_JOBS];

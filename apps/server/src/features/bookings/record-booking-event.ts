@@ -1,69 +1,71 @@
-import type { Participant } from '@repo/contracts';
+import type { PushData } from '@repo/contracts';
 import type { Context } from '../../context';
 import { createId } from '../../database/create-id';
 import { enqueueJob } from '../../jobs/job-definition';
-import { loadUsers } from '../auth/profiles';
 import { enqueuePush } from '../notifications/enqueue-push';
 import type { BookingActor, BookingDocument, EmailDeliveryDocument, HistoryEntryDocument } from './collections';
-import type { BookingNotice } from './emails/booking-notice';
+import { formatNames } from './emails/booking-notice';
+import { buildNotices, type NoticeDetails } from './emails/build-notices';
 import { sendBookingEmailJob } from './emails/send-booking-email';
 
-export interface BookingEvent {
+export interface BookingEvent extends NoticeDetails {
   action: HistoryEntryDocument['action'];
   by: BookingActor;
-  /** The participants whom the event concerns. Each gets an email, as does each host. */
-  participants: Participant[];
+}
+
+const PUSHES_BY_ACTION: Partial<Record<BookingEvent['action'], { type: PushData['type']; titlePrefix: string }>> = {
+  created: { type: 'booking.created', titlePrefix: 'New booking' },
+  participant_joined: { type: 'booking.created', titlePrefix: 'New participant' },
+  reassigned: { type: 'booking.created', titlePrefix: 'Assigned to you' },
+  rescheduled: { type: 'booking.rescheduled', titlePrefix: 'Rescheduled' },
+  cancelled: { type: 'booking.cancelled', titlePrefix: 'Cancelled' },
+  participant_left: { type: 'booking.cancelled', titlePrefix: 'Participant cancelled' },
+};
+
+/** The push goes to the hosts who get an email about the event and still host the booking. */
+async function enqueueEventPush(
+  transaction: Context,
+  booking: BookingDocument,
+  { action, by, notices, participant }: BookingEvent,
+): Promise<void> {
+  const push = PUSHES_BY_ACTION[action];
+  if (!push) return;
+  await enqueuePush(transaction, {
+    userIds: booking.hostIds.filter((hostId) =>
+      notices.some((notice) => 'hostId' in notice && notice.hostId === hostId),
+    ),
+    actorId: 'userId' in by ? by.userId : undefined,
+    data: { type: push.type, bookingId: booking._id },
+    title: `${push.titlePrefix}: ${booking.title}`,
+    body: participant?.name ?? formatNames(booking.participants.map(({ name }) => name)),
+    time: booking.start,
+  });
 }
 
 /** Appends `event` to the history of `booking`, which is already saved, and enqueues its emails and push. */
 export async function recordBookingEvent(
   transaction: Context,
   booking: BookingDocument,
-  { action, by, participants }: BookingEvent,
+  event: BookingEvent,
 ): Promise<void> {
   const { collections, session, clock } = transaction;
-  const { _id: bookingId, title, start, end, location, sequence, hostIds } = booking;
-  const hosts = [...(await loadUsers(transaction, hostIds)).values()];
-  const hostNames = hosts.map(({ displayName }) => displayName);
-  const participantNames = participants.map(({ name }) => name);
   const emails: EmailDeliveryDocument[] = [];
-
-  async function enqueueNotice(recipient: BookingActor, audience: Omit<BookingNotice, 'meeting'>): Promise<void> {
+  for (const { recipient, notice } of await buildNotices(transaction, booking, event)) {
     const deliveryId = createId();
     emails.push({ id: deliveryId, recipient, status: 'pending' });
-    const meeting = { bookingId, title, start, end, location, sequence, hostNames };
-    await enqueueJob(transaction, sendBookingEmailJob, { deliveryId, notice: { ...audience, meeting } });
+    await enqueueJob(transaction, sendBookingEmailJob, { deliveryId, notice });
   }
 
-  for (const { name, email, timeZone } of participants) {
-    if (!email) continue;
-    await enqueueNotice(
-      { name },
-      { recipient: { name, email, timeZone, isHost: false }, counterpartNames: hostNames, replyTo: hosts[0]?.email },
-    );
-  }
-  for (const { _id: userId, displayName: name, email, timeZone } of hosts) {
-    await enqueueNotice(
-      { userId },
-      {
-        recipient: { name, email, timeZone, isHost: true },
-        counterpartNames: participantNames,
-        note: participants[0]?.note,
-      },
-    );
-  }
-
-  await collections.bookings.updateOne(
-    { _id: bookingId },
-    { $push: { history: { id: createId(), at: clock.getNow(), by, action, emails } } },
-    { session },
-  );
-  await enqueuePush(transaction, {
-    userIds: hostIds,
-    actorId: 'userId' in by ? by.userId : undefined,
-    data: { type: 'booking.created', bookingId },
-    title: `New booking: ${title}`,
-    body: participantNames.join(', '),
-    time: start,
-  });
+  const { action, by, fromStart, participant } = event;
+  const entry = {
+    id: createId(),
+    at: clock.getNow(),
+    by,
+    action,
+    fromStart,
+    participantName: participant?.name,
+    emails,
+  };
+  await collections.bookings.updateOne({ _id: booking._id }, { $push: { history: entry } }, { session });
+  await enqueueEventPush(transaction, booking, event);
 }

@@ -27,11 +27,12 @@ export async function findRecordedBookingId(
   return record?.bookingId;
 }
 
-async function recordIdempotencyKey(
+export async function recordIdempotencyKey(
   { collections, session, clock }: Context,
-  idempotencyKey: string,
+  idempotencyKey: string | undefined,
   bookingId: string,
 ): Promise<void> {
+  if (!idempotencyKey) return;
   const expiresAt = new Date(clock.getNow().getTime() + IDEMPOTENCY_KEY_LIFETIME_MS);
   await collections.idempotencyKeys.replaceOne(
     { _id: idempotencyKey },
@@ -61,23 +62,36 @@ async function checkReservation(
   return { slot };
 }
 
+/** Sorted keys prevent a deadlock. The queue only spares competing requests a transaction retry. */
+export function runInHostQueue<Result>(
+  context: Context,
+  hostIds: string[],
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  return context.hostQueue.acquire([...new Set(hostIds)].sort(), () => {
+    context.signal?.throwIfAborted();
+    return operation();
+  });
+}
+
+async function commitReservation(transaction: Context, reservation: SlotReservation): Promise<string> {
+  const { criteria, idempotencyKey, writeBooking } = reservation;
+  await lockHosts(transaction, criteria.hostIds);
+  const check = await checkReservation(transaction, reservation);
+  if ('recordedBookingId' in check) return check.recordedBookingId;
+  const bookingId = await writeBooking(transaction, check.slot);
+  await recordIdempotencyKey(transaction, idempotencyKey, bookingId);
+  return bookingId;
+}
+
 /** The only way to take time. Returns the booking's id; a repeated `idempotencyKey` returns the first result. */
 export function reserveSlot(context: Context, reservation: SlotReservation): Promise<string> {
-  const { criteria, idempotencyKey, writeBooking } = reservation;
-  // Sorted keys prevent a deadlock. The queue and the first check only spare competing requests a transaction retry.
-  const hostIds = criteria.hostIds.toSorted();
-  return context.hostQueue.acquire(hostIds, async () => {
-    context.signal?.throwIfAborted();
-    const firstCheck = await checkReservation(context, reservation);
-    if ('recordedBookingId' in firstCheck) return firstCheck.recordedBookingId;
-
-    return runTransaction(context, async (transaction) => {
-      await lockHosts(transaction, hostIds);
-      const check = await checkReservation(transaction, reservation);
-      if ('recordedBookingId' in check) return check.recordedBookingId;
-      const bookingId = await writeBooking(transaction, check.slot);
-      if (idempotencyKey) await recordIdempotencyKey(transaction, idempotencyKey, bookingId);
-      return bookingId;
-    });
+  // An open transaction may hold a host lock that the head of the queue waits for, so it must not join the queue.
+  if (context.session) return commitReservation(context, reservation);
+  return runInHostQueue(context, reservation.criteria.hostIds, async () => {
+    // Refuses a taken slot without the cost of a transaction.
+    const check = await checkReservation(context, reservation);
+    if ('recordedBookingId' in check) return check.recordedBookingId;
+    return runTransaction(context, (transaction) => commitReservation(transaction, reservation));
   });
 }

@@ -31,15 +31,16 @@ async function loadBookings(
   to: Date,
 ): Promise<BookedInterval[]> {
   const projection = criteria.group ? { ...BOOKING_PROJECTION, 'participants.status': 1 } : BOOKING_PROJECTION;
-  const bookings = await collections.bookings
-    .find(
-      { hostIds: { $in: criteria.hostIds }, start: { $gte: from, $lt: to }, status: ACTIVE_STATUS_FILTER },
-      { session },
-    )
+  const { hostIds, groupTypeId, plannedBookings = [], ignoredBookingId } = criteria;
+  const branches = [{ hostIds: { $in: hostIds } }, ...(groupTypeId ? [{ meetingTypeId: groupTypeId }] : [])];
+  const activeInRange = { start: { $gte: from, $lt: to }, status: ACTIVE_STATUS_FILTER };
+  const storedBookings = await collections.bookings
+    .find({ $or: branches.map((branch) => ({ ...branch, ...activeInRange })) }, { session })
     .project<Pick<BookingDocument, '_id' | keyof typeof BOOKING_PROJECTION> & Partial<BookingDocument>>(projection)
     .toArray();
-  return bookings
-    .filter((booking) => booking._id !== criteria.ignoredBookingId)
+  const plannedIds = new Set(plannedBookings.map(({ _id }) => _id));
+  return [...storedBookings.filter(({ _id }) => !plannedIds.has(_id)), ...plannedBookings]
+    .filter(({ _id }) => _id !== ignoredBookingId)
     .map(({ _id: id, start, end, bufferBeforeMin, bufferAfterMin, meetingTypeId, hostIds, participants = [] }) => ({
       id,
       start: start.getTime(),
@@ -117,7 +118,10 @@ export async function loadHostCalendars(
       queryInterval,
       slotRules: criteria.slotRules,
       schedules: hostSchedules.map((schedule) => addHolidayDates(context, schedule, queryInterval)),
-      bookings: bookings.filter((booking) => booking.hostIds.some((hostId) => hostIds.includes(hostId))),
+      bookings: bookings.filter(
+        (booking) =>
+          booking.meetingTypeId === criteria.groupTypeId || booking.hostIds.some((hostId) => hostIds.includes(hostId)),
+      ),
       busyBlocks: busyBlocks.filter(({ userId }) => hostIds.includes(userId)),
     };
   });

@@ -4,14 +4,17 @@ import { registerRoute } from '../../http/register-route';
 import { loadVisibleMeetingType } from '../meeting-types/load-meeting-type';
 import { loadPublishedMeetingType } from '../meeting-types/published-meeting-type';
 import { querySlots } from './list-free-slots';
-import { buildSlotCriteria } from './slot-criteria';
+import { assertHasSlots, buildSlotCriteria } from './slot-criteria';
 
 export function registerSlotRoutes(app: App): void {
   registerRoute(app, endpoints.listPublicSlots, async (context, { params, query }) => {
     const { meetingType } = await loadPublishedMeetingType(context, { ...params, token: query.token });
+    assertHasSlots(meetingType);
     return querySlots(context, buildSlotCriteria(meetingType), query);
   });
-  registerRoute(app, endpoints.listSlots, async (context, { params, query }) =>
-    querySlots(context, buildSlotCriteria(await loadVisibleMeetingType(context, params.id)), query),
-  );
+  registerRoute(app, endpoints.listSlots, async (context, { params, query }) => {
+    const meetingType = await loadVisibleMeetingType(context, params.id);
+    assertHasSlots(meetingType);
+    return querySlots(context, buildSlotCriteria(meetingType), query);
+  });
 }

@@ -1,5 +1,8 @@
-import type { HostMode } from '@repo/contracts';
+import { LIMITS, type HostMode } from '@repo/contracts';
 import type { Interval, SlotRules } from '@repo/scheduling';
+import { MINUTE_MS } from '@repo/time';
+import { ApiError } from '../../http/api-error';
+import type { BookingDocument } from '../bookings/collections';
 import type { MeetingTypeDocument } from '../meeting-types/collections';
 
 /** Says which checks a slot must pass, and for whom. Listing and reserving use the same criteria. */
@@ -17,6 +20,10 @@ export interface SlotCriteria {
   strictness: 'step' | 'schedule' | 'conflicts';
   /** Makes this type's bookings joinable while they have a free seat. */
   group?: { meetingTypeId: string; maxParticipants: number };
+  /** This group type's bookings block time whoever hosts them, since it has one booking per start. */
+  groupTypeId?: string;
+  /** In a preview, these replace the stored bookings with the same ids. */
+  plannedBookings?: BookingDocument[];
   /** A booking being rescheduled, which never conflicts with itself. */
   ignoredBookingId?: string;
   /** Restricts slot starts to a share link's date range. */
@@ -33,6 +40,43 @@ export function buildSlotCriteria(meetingType: MeetingTypeDocument, allowedInter
     slotRules: meetingType,
     strictness: 'step',
     group: kind === 'group' ? { meetingTypeId, maxParticipants } : undefined,
+    groupTypeId: kind === 'group' ? meetingTypeId : undefined,
     allowedInterval,
   };
+}
+
+/** The criteria for an existing booking without its type's rules. It keeps its own duration, buffers and hosts. */
+export function buildConflictCriteria(booking: BookingDocument): SlotCriteria {
+  const { _id, hostIds, start, end, bufferBeforeMin, bufferAfterMin, kind, meetingTypeId } = booking;
+  const durationMin = (end.getTime() - start.getTime()) / MINUTE_MS;
+  return {
+    hostIds,
+    hostMode: 'collective',
+    scheduleId: null,
+    slotRules: { durationMin, bufferBeforeMin, bufferAfterMin, minNoticeMin: 0, horizonDays: LIMITS.maxHorizonDays },
+    strictness: 'conflicts',
+    groupTypeId: kind === 'group' ? meetingTypeId : undefined,
+    ignoredBookingId: _id,
+  };
+}
+
+/** The criteria for a host's reschedule. `meetingType` is null once it is deleted. */
+export function buildRescheduleCriteria(
+  booking: BookingDocument,
+  meetingType: MeetingTypeDocument | null,
+): SlotCriteria {
+  const criteria = buildConflictCriteria(booking);
+  if (!meetingType || meetingType.kind === 'poll') return criteria;
+  const { scheduleId, minNoticeMin, horizonDays, slotStepMin, durationMin } = meetingType;
+  return {
+    ...criteria,
+    scheduleId,
+    slotRules: { ...criteria.slotRules, minNoticeMin, horizonDays, slotStepMin: slotStepMin ?? durationMin },
+    strictness: 'schedule',
+  };
+}
+
+/** A poll has candidates instead of slots, and only its confirmation creates a booking. */
+export function assertHasSlots({ kind }: MeetingTypeDocument): void {
+  if (kind === 'poll') throw new ApiError('not_found', 'a meeting type with kind=poll has no slots');
 }

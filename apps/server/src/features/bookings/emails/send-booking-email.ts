@@ -3,6 +3,7 @@ import { renderEmail } from '../../../emails/render-email';
 import { EMAIL_ATTEMPT_COUNT } from '../../../emails/send-email';
 import type { JobDefinition } from '../../../jobs/job-definition';
 import type { EmailDeliveryDocument } from '../collections';
+import { buildManagePath } from '../manage/manage-token';
 import type { BookingNotice } from './booking-notice';
 import { buildBookingEmail } from './build-booking-email';
 import { buildInvitation } from './build-invitation';
@@ -29,12 +30,14 @@ export const sendBookingEmailJob: JobDefinition<BookingEmail> = {
   maxAttemptCount: EMAIL_ATTEMPT_COUNT,
   async run(context, email) {
     const { deliveryId, notice } = email;
+    const { participant } = notice.recipient;
+    const manageUrl = participant && context.config.publicUrl + buildManagePath(context, participant.id);
     await context.mailer.sendEmail({
       to: notice.recipient.email,
       replyTo: notice.replyTo,
       messageId: deliveryId,
       invitation: buildInvitation(context, notice),
-      ...renderEmail(buildBookingEmail(notice)),
+      ...renderEmail(buildBookingEmail(notice, manageUrl)),
     });
     await setDeliveryStatus(context, email, 'sent');
   },
