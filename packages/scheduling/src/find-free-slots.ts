@@ -1,12 +1,16 @@
 import { MINUTE_MS } from '@repo/time';
 import { expandSchedule } from './expand-schedule';
 import { createFreeSlotCheck } from './slot-checks';
-import type { SlotInput } from './types';
+import type { SlotInput, SlotRules } from './types';
+
+export function getStepMs({ slotStepMin, durationMin }: SlotRules): number {
+  return (slotStepMin ?? durationMin) * MINUTE_MS;
+}
 
 /** Lists the starts in `queryInterval` that step, in elapsed time, from each range of the first schedule. */
-function listCandidateStarts({ schedules: [schedule], queryInterval, slotRules }: SlotInput): number[] {
+export function listCandidateStarts({ schedules: [schedule], queryInterval, slotRules }: SlotInput): number[] {
   if (!schedule) return [];
-  const stepMs = (slotRules.slotStepMin ?? slotRules.durationMin) * MINUTE_MS;
+  const stepMs = getStepMs(slotRules);
   const starts: number[] = [];
   for (const range of expandSchedule(schedule, queryInterval)) {
     for (let start = range.start; start < range.end; start += stepMs) {

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@repo/time';
 import { expandSchedule } from './expand-schedule';
 import { isInsideAnyInterval, mergeIntervals, overlapsAnyInterval } from './intervals';
-import type { SlotInput } from './types';
+import type { Interval, SlotInput, SlotSchedule } from './types';
 
 /** Returns true when the slot that begins at `start` satisfies one rule. */
 export type SlotCheck = (start: number) => boolean;
@@ -16,10 +16,16 @@ export function createHorizonCheck({ now, slotRules }: SlotInput): SlotCheck {
   return (start) => start <= latestStart;
 }
 
+/** Returns a predicate for whether an interval that starts in `queryInterval` lies inside the hours of `schedule`. */
+export function createHoursCheck(schedule: SlotSchedule, queryInterval: Interval): (interval: Interval) => boolean {
+  const openIntervals = mergeIntervals(expandSchedule(schedule, queryInterval));
+  return ({ start, end }) => isInsideAnyInterval(openIntervals, start, end);
+}
+
 export function createScheduleCheck({ schedules, queryInterval, slotRules }: SlotInput): SlotCheck {
   const durationMs = slotRules.durationMin * MINUTE_MS;
-  const openIntervalLists = schedules.map((schedule) => mergeIntervals(expandSchedule(schedule, queryInterval)));
-  return (start) => openIntervalLists.every((intervals) => isInsideAnyInterval(intervals, start, start + durationMs));
+  const hoursChecks = schedules.map((schedule) => createHoursCheck(schedule, queryInterval));
+  return (start) => hoursChecks.every((isInsideHours) => isInsideHours({ start, end: start + durationMs }));
 }
 
 /** Buffers may overlap each other, so the gap between two meetings is the larger of the two buffers that face it. */

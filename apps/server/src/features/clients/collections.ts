@@ -9,9 +9,20 @@ export interface ClientDocument {
   phoneE164: string | null;
   timeZone: string | null;
   notes: string;
+  /** From `buildClientSearchText`. It also orders the list. */
+  searchText: string;
   createdAt: Date;
 }
 
+export type ClientScope = Pick<ClientDocument, 'ownerId' | 'orgId'>;
+export type ClientContact = Pick<ClientDocument, 'name' | 'email' | 'phoneE164' | 'timeZone'>;
+
 export const INDEXES: Record<'clients', IndexDescription[]> = {
-  clients: [{ key: { ownerId: 1, orgId: 1, email: 1 } }, { key: { orgId: 1 } }],
+  clients: [
+    // Not unique: equal emails meet in one scope when a member leaves or an organization is deleted.
+    { key: { ownerId: 1, orgId: 1, email: 1 } },
+    { key: { ownerId: 1, orgId: 1, phoneE164: 1 } },
+    { key: { ownerId: 1, orgId: 1, searchText: 1, _id: 1 } },
+    { key: { orgId: 1, searchText: 1, _id: 1 } },
+  ],
 };

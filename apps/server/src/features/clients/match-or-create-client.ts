@@ -1,29 +1,24 @@
 import type { Context } from '../../context';
-import { createId } from '../../database/create-id';
-import type { ClientDocument } from './collections';
+import { runTransaction } from '../../database/run-transaction';
+import { buildClientDocument } from './build-client-document';
+import type { ClientContact, ClientDocument, ClientScope } from './collections';
+import { findClientByEmail, lockClients } from './unique-email';
 
-export type ClientScope = Pick<ClientDocument, 'ownerId' | 'orgId'>;
-export type ClientContact = Pick<ClientDocument, 'name' | 'email' | 'phoneE164' | 'timeZone'>;
+export type { ClientContact, ClientScope };
 
 /** Returns the client in `scope` with the contact's email address, unchanged, or creates one. */
-export async function matchOrCreateClient(
-  { collections, session, clock }: Context,
-  { ownerId, orgId }: ClientScope,
-  { name, email, phoneE164, timeZone }: ClientContact,
+export function matchOrCreateClient(
+  context: Context,
+  scope: ClientScope,
+  contact: ClientContact,
 ): Promise<ClientDocument> {
-  const existingClient = email && (await collections.clients.findOne({ ownerId, orgId, email }, { session }));
-  if (existingClient) return existingClient;
-  const client = {
-    _id: createId(),
-    ownerId,
-    orgId,
-    name,
-    email,
-    phoneE164,
-    timeZone,
-    notes: '',
-    createdAt: clock.getNow(),
-  };
-  await collections.clients.insertOne(client, { session });
-  return client;
+  return runTransaction(context, async (transaction) => {
+    const existingClient = await findClientByEmail(transaction, scope, contact.email);
+    if (existingClient) return existingClient;
+    // If another transaction created the client after this one's snapshot, the lock conflicts and the retry finds it.
+    await lockClients(transaction, scope.ownerId);
+    const client = buildClientDocument(transaction, scope, contact);
+    await transaction.collections.clients.insertOne(client, { session: transaction.session });
+    return client;
+  });
 }

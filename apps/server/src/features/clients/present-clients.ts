@@ -1,0 +1,31 @@
+import type { Client, ClientSummary } from '@repo/contracts';
+import type { UserContext } from '../../context';
+import type { ClientDocument } from './collections';
+import { loadBookingStatistics, type BookingStatistics } from './load-booking-statistics';
+import { getRecordScope } from './record-scope';
+
+export type ListedClient = Omit<ClientDocument, 'ownerId' | 'notes' | 'createdAt'>;
+
+export function presentClientSummary(client: ListedClient, statistics?: BookingStatistics): ClientSummary {
+  return {
+    id: client._id,
+    name: client.name,
+    email: client.email,
+    phoneE164: client.phoneE164,
+    timeZone: client.timeZone,
+    scope: getRecordScope(client),
+    nextBookingStart: statistics?.nextStart?.toISOString() ?? null,
+    lastBookingStart: statistics?.lastStart?.toISOString() ?? null,
+  };
+}
+
+export async function presentClient(context: UserContext, client: ClientDocument): Promise<Client> {
+  const statistics = (await loadBookingStatistics(context, [client._id])).get(client._id);
+  return {
+    ...presentClientSummary(client, statistics),
+    ownerId: client.ownerId,
+    notes: client.notes,
+    createdAt: client.createdAt.toISOString(),
+    futureBookingCount: statistics?.futureCount ?? 0,
+  };
+}
