@@ -8,7 +8,8 @@ import { createWorkerPool } from './adapters/worker-pool';
 import { ConfigError, parseConfig } from './config';
 import { createContext } from './context';
 import { createApp } from './create-app';
-import { connectDatabase } from './database/connect-database';
+import { connectDatabase, DatabaseStartupError } from './database/connect-database';
+import { registerCrashHandler } from './crash-handler';
 import { runServer } from './run-server';
 
 try {
@@ -26,8 +27,10 @@ try {
     workerPool: createWorkerPool(new URL('./worker.js', import.meta.url)),
   });
   await runServer(createApp(context), context);
+  registerCrashHandler(context);
 } catch (error) {
-  if (!(error instanceof ConfigError)) throw error;
-  console.error(`Invalid settings:\n${error.message}`);
+  if (error instanceof ConfigError) console.error(`Invalid settings:\n${error.message}`);
+  else if (error instanceof DatabaseStartupError) console.error(error.message);
+  else throw error;
   process.exitCode = 1;
 }

@@ -6,7 +6,7 @@ import { userSchema } from './users';
 
 export const APP_URL_SCHEME = 'meetingadmin';
 
-const passwordSchema = v.pipe(
+export const passwordSchema = v.pipe(
   v.string('Enter your password.'),
   v.maxLength(LIMITS.maxPasswordLength, `Use at most ${LIMITS.maxPasswordLength} characters.`),
 );

@@ -1,6 +1,6 @@
 import { ANDROID_CHANNEL_ID, type PushData } from '@repo/contracts';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
-import { runWithTimeout } from '../timeout';
+import { Agent } from 'undici';
 
 export interface PushMessage {
   token: string;
@@ -24,7 +24,7 @@ export interface PushSender {
   getReceipts: (receiptIds: string[]) => Promise<PushReceipt[]>;
 }
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 function convertToFailure({ details }: ExpoPushErrorReceipt): PushFailure {
   const code = details?.error;
@@ -37,12 +37,14 @@ function buildExpoMessage({ token, ...content }: PushMessage): ExpoPushMessage {
 }
 
 export function createExpoPushSender(accessToken: string | undefined, timeoutMs = REQUEST_TIMEOUT_MS): PushSender {
-  const expo = new Expo({ accessToken });
+  // The SDK has no timeout option. The agent's timeouts also close the connection, so nothing is sent late.
+  const httpAgent = new Agent({ connectTimeout: timeoutMs, headersTimeout: timeoutMs, bodyTimeout: timeoutMs });
+  const expo = new Expo({ accessToken, httpAgent });
 
   async function sendChunk(chunk: ExpoPushMessage[]): Promise<PushTicket[]> {
     const tokens = chunk.flatMap(({ to }) => to);
     try {
-      const tickets = await runWithTimeout(timeoutMs, () => expo.sendPushNotificationsAsync(chunk));
+      const tickets = await expo.sendPushNotificationsAsync(chunk);
       return tickets.map((ticket, index) => ({
         token: tokens[index] ?? '',
         ...(ticket.status === 'ok' ? { status: 'accepted', receiptId: ticket.id } : convertToFailure(ticket)),
@@ -53,7 +55,7 @@ export function createExpoPushSender(accessToken: string | undefined, timeoutMs 
   }
 
   async function getReceiptChunk(receiptIds: string[]): Promise<PushReceipt[]> {
-    const receipts = await runWithTimeout(timeoutMs, () => expo.getPushNotificationReceiptsAsync(receiptIds));
+    const receipts = await expo.getPushNotificationReceiptsAsync(receiptIds);
     return Object.entries(receipts).map(([receiptId, receipt]) => ({
       receiptId,
       ...(receipt.status === 'ok' ? { status: 'delivered' } : convertToFailure(receipt)),

@@ -25,7 +25,7 @@ export interface SessionDocument {
   userId: string;
   accessTokenHash: string;
   accessTokenExpiresAt: Date;
-  /** The newest refresh token, and the one that requested it. */
+  /** The refresh token that was used last (or issued at sign-in), followed by its unused successors. */
   refreshTokenHashes: string[];
   /** Stored here so that it ends with the session. */
   pushToken?: string;

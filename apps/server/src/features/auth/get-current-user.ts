@@ -1,6 +1,7 @@
 import type { User } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { buildProfileUrl } from './profiles';
+import { loadActor } from './sessions';
 
 async function loadOrganizationSummary(context: UserContext): Promise<User['organization']> {
   const { membership } = context.actor;
@@ -27,4 +28,10 @@ export async function getCurrentUser(context: UserContext): Promise<User> {
     hasPassword: passwordHash !== null,
     organization: await loadOrganizationSummary(context),
   };
+}
+
+/** Reads the user again, for the response to a request that changed them. */
+export async function reloadCurrentUser(context: UserContext): Promise<User> {
+  const { user, sessionId } = context.actor;
+  return getCurrentUser({ ...context, actor: await loadActor(context, user._id, sessionId) });
 }

@@ -2,6 +2,7 @@ import type { SessionTokens } from '@repo/contracts';
 import { DAY_MS, MINUTE_MS } from '@repo/time';
 import type { Context, UserContext } from '../../context';
 import { createId } from '../../database/create-id';
+import { runTransaction } from '../../database/run-transaction';
 import { ApiError } from '../../http/api-error';
 import type { Actor } from '../../permissions';
 import { createToken, hashToken } from '../../tokens';
@@ -9,6 +10,7 @@ import type { SessionDocument } from './collections';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const SESSION_IDLE_LIFETIME_MS = 90 * DAY_MS;
+const KEPT_SUCCESSOR_COUNT = 4;
 
 function issueTokens(
   { clock }: Context,
@@ -19,7 +21,7 @@ function issueTokens(
   const fields = {
     accessTokenHash: hashToken(tokens.accessToken),
     accessTokenExpiresAt: new Date(now + ACCESS_TOKEN_LIFETIME_MS),
-    refreshTokenHashes: [hashToken(tokens.refreshToken), ...previousRefreshTokenHashes],
+    refreshTokenHashes: [...previousRefreshTokenHashes, hashToken(tokens.refreshToken)],
     expiresAt: new Date(now + SESSION_IDLE_LIFETIME_MS),
   };
   return { tokens, fields };
@@ -31,16 +33,24 @@ export async function createSession(context: Context, userId: string): Promise<S
   return tokens;
 }
 
-/** `refreshToken` stays valid until its successor is first used, so a lost response signs nobody out. */
-export async function refreshSession(context: Context, refreshToken: string): Promise<SessionTokens> {
+/**
+ * `refreshToken` stays valid until a successor is first used, so a lost response signs nobody out.
+ * A repeat keeps the earlier successors, because a delayed request can arrive after its own retry.
+ */
+export function refreshSession(context: Context, refreshToken: string): Promise<SessionTokens> {
   const refreshTokenHash = hashToken(refreshToken);
-  const { tokens, fields } = issueTokens(context, [refreshTokenHash]);
-  const { matchedCount } = await context.collections.sessions.updateOne(
-    { refreshTokenHashes: refreshTokenHash, expiresAt: { $gt: context.clock.getNow() } },
-    { $set: fields },
-  );
-  if (matchedCount === 0) throw new ApiError('unauthenticated', 'refreshToken is unknown or expired');
-  return tokens;
+  return runTransaction(context, async ({ collections, session, clock }) => {
+    const userSession = await collections.sessions.findOne(
+      { refreshTokenHashes: refreshTokenHash, expiresAt: { $gt: clock.getNow() } },
+      { session },
+    );
+    if (!userSession) throw new ApiError('unauthenticated', 'refreshToken is unknown or expired');
+    const [lastUsedHash, ...successorHashes] = userSession.refreshTokenHashes;
+    const keptHashes = lastUsedHash === refreshTokenHash ? successorHashes.slice(-KEPT_SUCCESSOR_COUNT) : [];
+    const { tokens, fields } = issueTokens(context, [refreshTokenHash, ...keptHashes]);
+    await collections.sessions.updateOne({ _id: userSession._id }, { $set: fields }, { session });
+    return tokens;
+  });
 }
 
 export async function signOut({ collections, actor }: UserContext): Promise<void> {

@@ -59,21 +59,33 @@ export function verifyLink(context: Context, token: string): Promise<Verificatio
   );
 }
 
+/** A guess is compared with every pending code, so it counts against each. Returns the ids that had an attempt left. */
+async function consumeCodeAttempts(context: Context, email: string): Promise<string[]> {
+  const pendingIds = await context.collections.verifications.distinct('_id', {
+    email,
+    stage: 'emailed',
+    expiresAt: { $gt: context.clock.getNow() },
+  });
+  if (pendingIds.length === 0) throw new ApiError('invalid_code', 'email has no pending code');
+
+  const results = await Promise.allSettled(
+    pendingIds.map((id) => consumeRateLimits(context, { ATTEMPTS_PER_CODE: id })),
+  );
+  const allowedIds = pendingIds.filter((_id, index) => results[index]?.status === 'fulfilled');
+  if (allowedIds.length === 0) throw results.find((result) => result.status === 'rejected')?.reason;
+  return allowedIds;
+}
+
 export async function verifyCode(
   context: Context,
   { email, code }: { email: string; code: string },
 ): Promise<VerificationResult> {
-  const { verifications } = context.collections;
-  const pendingFilter = { email, stage: 'emailed' as const, expiresAt: { $gt: context.clock.getNow() } };
-  const newest = await verifications.findOne(pendingFilter, { sort: { expiresAt: -1 } });
-  if (!newest) throw new ApiError('invalid_code', 'code is wrong, used or expired');
-
-  const rateLimitKeys = { ATTEMPTS_PER_CODE: newest._id, WRONG_CODES_PER_EMAIL: email };
+  const verificationIds = await consumeCodeAttempts(context, email);
+  const rateLimitKeys = { WRONG_CODES_PER_EMAIL: email };
   await consumeRateLimits(context, rateLimitKeys);
   const result = await runTransaction(context, async (transaction) => {
-    const codeHash = hashCode(context, email, code);
-    const verification = await verifications.findOneAndDelete(
-      { ...pendingFilter, codeHash },
+    const verification = await transaction.collections.verifications.findOneAndDelete(
+      { _id: { $in: verificationIds }, codeHash: hashCode(context, email, code) },
       { session: transaction.session },
     );
     if (!verification) throw new ApiError('invalid_code', 'code is wrong, used or expired');
