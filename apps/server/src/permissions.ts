@@ -61,3 +61,31 @@ export function resolveOrgId({ membership }: Actor, scope?: Scope): string | nul
     throw new ApiError('forbidden', 'scope=organization requires an active membership');
   return scope === 'personal' ? null : (membership?.orgId ?? null);
 }
+
+/** Guards transferring ownership and deleting the organization. */
+export function assertOrganizationOwner({ membership }: Actor): void {
+  if (membership?.role !== 'owner') throw new ApiError('forbidden', 'role must be owner');
+}
+
+/** Guards changing the role of the member `userId`, and removing that member. */
+export function assertCanManageMember(
+  actor: Actor,
+  organization: { _id: string; ownerId: string },
+  userId: string,
+): void {
+  assertOrganizationAdmin(actor, organization._id);
+  if (userId !== organization.ownerId) return;
+  throw actor.user._id === userId
+    ? new ApiError('ownership_transfer_required', 'the owner must transfer ownership or delete the organization first')
+    : new ApiError('forbidden', `userId=${userId} is the owner`);
+}
+
+/** Every member but the owner may remove themselves. */
+export function assertCanRemoveMember(
+  actor: Actor,
+  organization: { _id: string; ownerId: string },
+  userId: string,
+): void {
+  const isLeaving = userId === actor.user._id && userId !== organization.ownerId;
+  if (!isLeaving) assertCanManageMember(actor, organization, userId);
+}

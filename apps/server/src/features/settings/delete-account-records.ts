@@ -1,0 +1,93 @@
+import type { Context } from '../../context';
+import { runTransaction } from '../../database/run-transaction';
+import { PermanentJobError } from '../../jobs/job-definition';
+import { deleteUserFeeds } from '../calendar-feeds/delete-user-feeds';
+import { defineBatchJob, deleteBatch, sequenceSteps, updateBatch } from '../organizations/batch-job';
+import { releaseNextBooking } from '../organizations/release-bookings';
+import { transferRecordsJob } from '../organizations/transfer-records';
+
+/** Matches no profile. A deleted user's handles stay reserved, so a printed QR code never leads to a stranger's page. */
+const DELETED_PROFILE_ID = 'deleted';
+
+interface Account {
+  userId: string;
+  email: string;
+}
+
+/** Deletes the sessions, password, verifications and invitations of the account. */
+export async function deleteAccountAccess(
+  { collections, session }: Context,
+  { userId, email }: Account,
+): Promise<void> {
+  await collections.sessions.deleteMany({ userId }, { session });
+  await collections.users.updateOne({ _id: userId }, { $set: { passwordHash: null } }, { session });
+  await collections.verifications.deleteMany({ email }, { session });
+  await collections.memberships.deleteMany({ inviteEmail: email, status: 'invited' }, { session });
+}
+
+/** Runs first, because the deletion of an organization adds to the user's personal records. */
+async function transferOrganizationBatch(context: Context, { userId, email }: Account): Promise<boolean> {
+  const membership = await context.collections.memberships.findOne({ inviteEmail: email, userId });
+  if (!membership) return false;
+  if (membership.status === 'active') {
+    throw new PermanentJobError(`userId=${userId} joined orgId=${membership.orgId} during the account's deletion`);
+  }
+  return transferRecordsJob.runBatch(context, membership.orgId);
+}
+
+function deleteNextMeetingType(context: Context, { userId }: Account): Promise<boolean> {
+  return runTransaction(context, async ({ collections, session }) => {
+    const meetingType = await collections.meetingTypes.findOneAndDelete({ orgId: null, ownerId: userId }, { session });
+    if (!meetingType) return false;
+    await collections.pollVotes.deleteMany({ meetingTypeId: meetingType._id }, { session });
+    await collections.shareLinks.deleteMany({ meetingTypeId: meetingType._id }, { session });
+    return true;
+  });
+}
+
+/** A personal booking has another host only if it came from a deleted organization. It then stays with that host. */
+const deleteBookingBatch = sequenceSteps<Account>([
+  (context, { userId }) => releaseNextBooking(context, { orgId: null, userId, actorId: userId, reassignToId: null }),
+  ({ collections }, { userId }) => deleteBatch(collections.bookings, { hostIds: [userId], orgId: null }),
+  ({ collections }, { userId }) =>
+    updateBatch(
+      collections.bookings,
+      { hostIds: userId, orgId: null, 'hostIds.1': { $exists: true } },
+      { $pull: { hostIds: userId } },
+    ),
+  ({ collections }, { userId }) =>
+    updateBatch(collections.bookings, { ownerId: userId, orgId: null }, [
+      { $set: { ownerId: { $first: '$hostIds' } } },
+    ]),
+]);
+
+/** Runs last, because the cancellation notices name the host. */
+function deleteUser(context: Context, account: Account): Promise<boolean> {
+  const { userId } = account;
+  return runTransaction(context, async (transaction) => {
+    const { collections, session } = transaction;
+    const { deletedCount } = await collections.users.deleteOne({ _id: userId }, { session });
+    if (deletedCount === 0) return false;
+    await deleteAccountAccess(transaction, account);
+    await deleteUserFeeds(transaction, userId);
+    await collections.schedules.deleteMany({ ownerId: userId, orgId: null }, { session });
+    await collections.hostLocks.deleteOne({ _id: userId }, { session });
+    await collections.handles.updateMany(
+      { profileId: userId },
+      { $set: { profileId: DELETED_PROFILE_ID } },
+      { session },
+    );
+    return true;
+  });
+}
+
+export const deleteAccountJob = defineBatchJob<Account>(
+  'delete_account',
+  sequenceSteps([
+    transferOrganizationBatch,
+    deleteNextMeetingType,
+    deleteBookingBatch,
+    ({ collections }, { userId }) => deleteBatch(collections.clients, { ownerId: userId, orgId: null }),
+    deleteUser,
+  ]),
+);
