@@ -41,12 +41,15 @@ export function TimeFacts({ visitor, start, end }: { visitor: Visitor; start: nu
 interface MeetingSummaryProps {
   profile: { name: string };
   meetingType: Pick<MeetingTypeDocument, 'name' | 'description' | 'durationMin' | 'location'>;
+  /** Set for a team type. */
+  hostNames?: string;
 }
 
 /** The first column of a `.panel`. `children` are further facts. */
 export function MeetingSummary({
   profile,
   meetingType,
+  hostNames,
   children,
 }: PropsWithChildren<MeetingSummaryProps>): JSX.Element {
   const { name, description, durationMin, location } = meetingType;
@@ -61,6 +64,7 @@ export function MeetingSummary({
       </header>
       {description && <p class="muted description">{description}</p>}
       <div class="facts">
+        {hostNames && <Fact icon="users">With {hostNames}</Fact>}
         <Fact icon="clock">{formatDuration(durationMin)}</Fact>
         <Fact icon={LOCATION_ICONS[location.kind]}>{formatPublicLocation(location)}</Fact>
         {children}

@@ -17,6 +17,8 @@ export interface PublishedMeetingType {
   allowedInterval?: Interval;
   /** The zone of its pages until the visitor's is known. */
   defaultTimeZone: string;
+  /** The hosts of a team type. `registerMeetingTypePages` sets it. */
+  hostNames?: string;
 }
 
 /** An unknown type, an inactive one and a secret one without its token all give the same error. */

@@ -1,1 +1,3 @@
-export const POLL_JOBS = [];
+import { sendVoteEmailJob } from './emails/vote-email';
+
+export const POLL_JOBS = [sendVoteEmailJob];

@@ -1,4 +1,5 @@
-import { MEETING_TYPE_MESSAGES, type PollInput } from '@repo/contracts';
+import { LIMITS, MEETING_TYPE_MESSAGES, type PollInput } from '@repo/contracts';
+import { DAY_MS } from '@repo/time';
 import { createValidationError } from '../../http/api-error';
 import type { PollSettings } from './collections';
 import { includesInstant } from './present-poll';
@@ -18,6 +19,11 @@ export function resolvePollSettings(
   const closesAt = new Date(input.closesAt);
   if (candidateSlots.some((start) => start <= now && !includesInstant(stored?.candidateSlots ?? [], start))) {
     throw createValidationError({ 'poll.candidateSlots': 'Remove the times that have already passed.' });
+  }
+  if (candidateSlots.some((start) => start.getTime() > now.getTime() + LIMITS.maxHorizonDays * DAY_MS)) {
+    throw createValidationError({
+      'poll.candidateSlots': `Choose times within the next ${LIMITS.maxHorizonDays} days.`,
+    });
   }
   if (closesAt <= now && closesAt.getTime() !== stored?.closesAt.getTime()) {
     throw createValidationError({ 'poll.closesAt': 'Choose a closing time in the future.' });
