@@ -68,6 +68,31 @@ test.each([
   expect((await user.call(endpoints.getCurrentUser)).handle).toMatch(expectedHandle);
 });
 
+test.each([
+  ['Asia/Calcutta', '03:30'],
+  ['Asia/Kolkata', '03:30'],
+  ['Europe/Kiev', '07:00'],
+  ['europe/kyiv', '07:00'],
+])('a user in %s starts work at %s UTC', async (timeZone, expectedTime) => {
+  const meetingType = await createMeetingType(await signUp({ timeZone }));
+
+  expect((await listSlotTimes(server, meetingType))[0]).toBe(expectedTime);
+});
+
+test('no account exists before its address is verified', async () => {
+  await requestCode();
+
+  expect(await server.collections.users.countDocuments()).toBe(0);
+});
+
+test('a reset request gets the same response with and without an account', async () => {
+  await createUser(server);
+  const requestReset = (address) =>
+    server.send(endpoints.requestVerification, { body: { email: address, purpose: 'password_reset' } });
+
+  expect(await requestReset('unknown@example.com')).toEqual(await requestReset(email));
+});
+
 test('the token of an email cannot create an account without being verified', async () => {
   const { token } = await requestCode();
 
@@ -114,6 +139,29 @@ test('five wrong codes block the code but not the magic link', async () => {
   await submitWrongCodes(code, 5);
 
   expect([(await submitCode(code)).status, (await submitLink(token)).status]).toEqual([429, 200]);
+});
+
+test('a resend does not unblock an earlier code', async () => {
+  const { code } = await requestCode();
+  await submitWrongCodes(code, 5);
+
+  await requestCode();
+
+  expect((await submitCode(code)).body.error.code).toBe('invalid_code');
+});
+
+test('a resent code works after the earlier one is blocked', async () => {
+  await submitWrongCodes((await requestCode()).code, 5);
+
+  expect((await submitCode((await requestCode()).code)).status).toBe(200);
+});
+
+test('an earlier code still works after a resend', async () => {
+  const { code } = await requestCode();
+
+  await requestCode();
+
+  expect((await submitCode(code)).status).toBe(200);
 });
 
 test('ten wrong codes in a day block a resent code', async () => {
