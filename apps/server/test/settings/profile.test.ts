@@ -41,13 +41,13 @@ test('a former handle redirects to the current one', async () => {
   expect([status, headers.get('Location')]).toEqual([302, '/lind']);
 });
 
-test('a booking link with a former handle still opens', async () => {
+test('a booking link with a former handle redirects with its query', async () => {
   await createMeetingType(user);
   await updateProfile({ handle: 'lind' });
 
-  const response = await fetch(`${server.url}/sofia/consultation`);
+  const { status, headers } = await server.fetchPage('/sofia/consultation?date=2027-02-09');
 
-  expect([response.status, await response.text()]).toEqual([200, expect.stringContaining('/lind/consultation')]);
+  expect([status, headers.get('Location')]).toEqual([302, '/lind/consultation?date=2027-02-09']);
 });
 
 test('a user can return to their former handle', async () => {
