@@ -1,12 +1,14 @@
 import type { Context } from '../../context';
+import { runTransaction } from '../../database/run-transaction';
+import { enqueueFeedSync } from './jobs';
 
-/** Makes the sync job of each feed of `userId` due now. A job has the `_id` of its feed. */
-export async function enqueueFeedSyncs({ collections, session, clock }: Context, userId: string): Promise<void> {
-  const feedIds = await collections.calendarFeeds.distinct('_id', { userId }, { session });
-  await collections.calendarFeeds.updateMany({ userId }, { $unset: { validators: true } }, { session });
-  await collections.jobs.updateMany(
-    { _id: { $in: feedIds } },
-    { $set: { runAt: clock.getNow(), attemptCount: 0 }, $unset: { claimId: true } },
-    { session },
-  );
+/** Makes an unconditional sync of each feed of `userId` due now. */
+export function enqueueFeedSyncs(context: Context, userId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { collections, session } = transaction;
+    await collections.calendarFeeds.updateMany({ userId }, { $unset: { lastDownload: true } }, { session });
+    for (const feedId of await collections.calendarFeeds.distinct('_id', { userId }, { session })) {
+      await enqueueFeedSync(transaction, feedId, 0);
+    }
+  });
 }

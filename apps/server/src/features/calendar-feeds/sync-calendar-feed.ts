@@ -1,0 +1,20 @@
+import type { CalendarFeed } from '@repo/contracts';
+import type { UserContext } from '../../context';
+import { requireFound } from '../../http/api-error';
+import type { CalendarFeedDocument } from './collections';
+import { presentCalendarFeed } from './present-calendar-feed';
+import { syncFeed } from './sync-feed';
+
+async function loadOwnFeed({ collections, actor }: UserContext, feedId: string): Promise<CalendarFeedDocument> {
+  return requireFound(
+    await collections.calendarFeeds.findOne({ _id: feedId, userId: actor.user._id }),
+    'calendar feed',
+  );
+}
+
+/** "Sync now". It is unconditional, so that it also repairs a feed whose provider sends wrong validators. */
+export async function syncCalendarFeed(context: UserContext, feedId: string): Promise<CalendarFeed> {
+  await loadOwnFeed(context, feedId);
+  await syncFeed(context, feedId, { isUnconditional: true });
+  return presentCalendarFeed(await loadOwnFeed(context, feedId));
+}
