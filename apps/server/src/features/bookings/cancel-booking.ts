@@ -1,9 +1,9 @@
 import type { Context, UserContext } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
-import { assertUpcoming, assertVersion } from './booking-state';
+import { assertUpcoming } from './booking-state';
 import type { BookingActor, BookingDocument } from './collections';
 import { listNoticesForEveryone } from './emails/notice-requests';
-import { loadVisibleBooking } from './get-booking';
+import { loadUpcomingBooking } from './get-booking';
 import { deleteReminders } from './reminders';
 import { saveBookingChange } from './save-booking-change';
 
@@ -34,9 +34,7 @@ export function cancelBooking(
   { reason, version }: { reason: string; version?: number },
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const booking = await loadVisibleBooking(transaction, bookingId);
-    assertUpcoming(transaction, booking);
-    assertVersion(booking, version);
+    const booking = await loadUpcomingBooking(transaction, bookingId, version);
     await cancelLoadedBooking(transaction, booking, { by: { userId: context.actor.user._id }, reason });
   });
 }

@@ -1,7 +1,9 @@
 import type { Booking } from '@repo/contracts';
-import type { UserContext } from '../../context';
+import type { Context, UserContext } from '../../context';
 import { requireFound } from '../../http/api-error';
 import { buildHostVisibilityFilter } from '../../permissions';
+import type { MeetingTypeDocument } from '../meeting-types/collections';
+import { assertUpcoming, assertVersion } from './booking-state';
 import type { BookingDocument } from './collections';
 import { presentBooking } from './present-bookings';
 
@@ -13,6 +15,26 @@ export async function loadVisibleBooking(
     await collections.bookings.findOne({ _id: bookingId, ...buildHostVisibilityFilter(actor) }, { session }),
     'booking',
   );
+}
+
+/** Also refuses a cancelled or ended booking, and one that no longer has `expectedVersion`. */
+export async function loadUpcomingBooking(
+  context: UserContext,
+  bookingId: string,
+  expectedVersion?: number,
+): Promise<BookingDocument> {
+  const booking = await loadVisibleBooking(context, bookingId);
+  assertUpcoming(context, booking);
+  assertVersion(booking, expectedVersion);
+  return booking;
+}
+
+/** Returns null once the booking's type is deleted. */
+export function findMeetingTypeOf(
+  { collections, session }: Context,
+  { meetingTypeId }: BookingDocument,
+): Promise<MeetingTypeDocument | null> {
+  return collections.meetingTypes.findOne({ _id: meetingTypeId }, { session });
 }
 
 export async function getBooking(context: UserContext, bookingId: string): Promise<Booking> {

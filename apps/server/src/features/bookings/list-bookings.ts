@@ -1,10 +1,11 @@
-import { LIMITS, type Booking, type BookingFilter } from '@repo/contracts';
+import { LIMITS, type Booking, type BookingFilter, type BookingListQuery } from '@repo/contracts';
 import { MINUTE_MS } from '@repo/time';
 import type { Filter } from 'mongodb';
 import type { UserContext } from '../../context';
 import { buildHostVisibilityFilter } from '../../permissions';
 import { ACTIVE_STATUS_FILTER, type BookingDocument } from './collections';
 import { presentBookings } from './present-bookings';
+import { splitSearchWords } from './search-prefixes';
 
 const PAGE_SIZE = 50;
 
@@ -30,17 +31,29 @@ function buildCursorFilter(cursor: string, isAscending: boolean): Filter<Booking
     : { start: { $lte: start }, $nor: [{ start, _id: { $gte: id } }] };
 }
 
+function buildSearchFilter(search: string): Filter<BookingDocument> {
+  if (!search) return {};
+  // A search without a letter or digit matches nothing.
+  const words = splitSearchWords(search);
+  return { searchPrefixes: words.length > 0 ? { $all: words } : search };
+}
+
 export async function listBookings(
   context: UserContext,
-  { filter, cursor }: { filter: BookingFilter; cursor: string },
+  { filter, cursor, search, hostId, clientId }: BookingListQuery,
 ): Promise<{ items: Booking[]; nextCursor: string | null }> {
-  const isAscending = filter === 'upcoming';
+  const isAscending = filter === 'upcoming' && !clientId;
   const direction = isAscending ? 1 : -1;
-  const conditions = [buildStatusFilter(filter, context.clock.getNow()), buildCursorFilter(cursor, isAscending)];
+  const conditions = [
+    clientId ? { 'participants.clientId': clientId } : buildStatusFilter(filter, context.clock.getNow()),
+    buildCursorFilter(cursor, isAscending),
+    buildSearchFilter(search),
+    hostId ? { hostIds: hostId } : {},
+  ];
   // With the conditions inside each $or branch, MongoDB merges sorted index scans instead of sorting in memory.
   const branches = buildHostVisibilityFilter(context.actor).$or.map((branch) => ({ $and: [branch, ...conditions] }));
   const bookings = await context.collections.bookings
-    .find({ $or: branches })
+    .find({ $or: branches }, { projection: { searchPrefixes: 0 } })
     .sort({ start: direction, _id: direction })
     .limit(PAGE_SIZE + 1)
     .toArray();

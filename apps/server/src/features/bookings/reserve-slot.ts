@@ -63,7 +63,7 @@ async function checkReservation(
 }
 
 /** Sorted keys prevent a deadlock. The queue only spares competing requests a transaction retry. */
-export function runInHostQueue<Result>(
+function runInHostQueue<Result>(
   context: Context,
   hostIds: string[],
   operation: () => Promise<Result>,

@@ -68,6 +68,7 @@ async function collectFreeSlots(
     }
     for (const slot of listJoinableSlots(calendar, criteria)) slotsByStart.set(slot.start, slot);
   }
+  if (criteria.excludedStart !== undefined) slotsByStart.delete(criteria.excludedStart);
   return [...slotsByStart.values()].sort((first, second) => first.start - second.start);
 }
 

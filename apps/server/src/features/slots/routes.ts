@@ -4,7 +4,7 @@ import { registerRoute } from '../../http/register-route';
 import { loadVisibleMeetingType } from '../meeting-types/load-meeting-type';
 import { loadPublishedMeetingType } from '../meeting-types/published-meeting-type';
 import { querySlots } from './list-free-slots';
-import { assertHasSlots, buildSlotCriteria } from './slot-criteria';
+import { assertHasSlots, buildHostCriteria, buildSlotCriteria } from './slot-criteria';
 
 export function registerSlotRoutes(app: App): void {
   registerRoute(app, endpoints.listPublicSlots, async (context, { params, query }) => {
@@ -15,6 +15,6 @@ export function registerSlotRoutes(app: App): void {
   registerRoute(app, endpoints.listSlots, async (context, { params, query }) => {
     const meetingType = await loadVisibleMeetingType(context, params.id);
     assertHasSlots(meetingType);
-    return querySlots(context, buildSlotCriteria(meetingType), query);
+    return querySlots(context, buildHostCriteria(meetingType, context.actor), query);
   });
 }

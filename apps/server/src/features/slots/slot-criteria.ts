@@ -2,6 +2,7 @@ import { LIMITS, type HostMode } from '@repo/contracts';
 import type { Interval, SlotRules } from '@repo/scheduling';
 import { MINUTE_MS } from '@repo/time';
 import { ApiError } from '../../http/api-error';
+import { canEditRecord, type Actor } from '../../permissions';
 import type { BookingDocument } from '../bookings/collections';
 import type { MeetingTypeDocument } from '../meeting-types/collections';
 
@@ -26,6 +27,8 @@ export interface SlotCriteria {
   plannedBookings?: BookingDocument[];
   /** A booking being rescheduled, which never conflicts with itself. */
   ignoredBookingId?: string;
+  /** The current start of a booking being rescheduled, which is not offered. */
+  excludedStart?: number;
   /** Restricts slot starts to a share link's date range. */
   allowedInterval?: Interval;
 }
@@ -43,6 +46,16 @@ export function buildSlotCriteria(meetingType: MeetingTypeDocument, allowedInter
     groupTypeId: kind === 'group' ? meetingTypeId : undefined,
     allowedInterval,
   };
+}
+
+/**
+ * The criteria for a booking that `actor` creates. A round-robin co-host books their own time only,
+ * because they could not see a booking that went to a teammate.
+ */
+export function buildHostCriteria(meetingType: MeetingTypeDocument, actor: Actor): SlotCriteria {
+  const isRestricted = meetingType.hostMode === 'round_robin' && !canEditRecord(actor, meetingType);
+  const hostIds = isRestricted ? [actor.user._id] : meetingType.hostIds;
+  return { ...buildSlotCriteria(meetingType), hostIds, strictness: 'schedule' };
 }
 
 /** The criteria for an existing booking without its type's rules. It keeps its own duration, buffers and hosts. */
@@ -65,7 +78,7 @@ export function buildRescheduleCriteria(
   booking: BookingDocument,
   meetingType: MeetingTypeDocument | null,
 ): SlotCriteria {
-  const criteria = buildConflictCriteria(booking);
+  const criteria = { ...buildConflictCriteria(booking), excludedStart: booking.start.getTime() };
   if (!meetingType || meetingType.kind === 'poll') return criteria;
   const { scheduleId, minNoticeMin, horizonDays, slotStepMin, durationMin } = meetingType;
   return {

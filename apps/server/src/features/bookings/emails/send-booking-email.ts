@@ -13,15 +13,15 @@ interface BookingEmail {
   notice: BookingNotice;
 }
 
-async function setDeliveryStatus(
-  { collections }: Context,
+export async function setDeliveryStatus(
+  { collections, session }: Context,
   { deliveryId, notice }: BookingEmail,
   status: EmailDeliveryDocument['status'],
 ): Promise<void> {
   await collections.bookings.updateOne(
     { _id: notice.meeting.bookingId },
     { $set: { 'history.$[].emails.$[delivery].status': status } },
-    { arrayFilters: [{ 'delivery.id': deliveryId }] },
+    { arrayFilters: [{ 'delivery.id': deliveryId }], session },
   );
 }
 

@@ -16,7 +16,7 @@ import { createToken } from '../../../tokens';
 import { MeetingSummary, TimeFacts } from '../../meeting-types/meeting-summary';
 import type { PublishedMeetingType } from '../../meeting-types/published-meeting-type';
 import { findFreeSlot } from '../../slots/list-free-slots';
-import { buildSlotCriteria } from '../../slots/slot-criteria';
+import { assertHasSlots, buildSlotCriteria } from '../../slots/slot-criteria';
 import { createPublicBooking } from '../create-public-booking';
 import { ConfirmationPage } from './confirmation-page';
 import { renderSlotTakenPage } from './slot-taken-page';
@@ -56,6 +56,7 @@ export async function showBookingForm(
   http: HttpContext,
   published: PublishedMeetingType,
 ): Promise<Response> {
+  assertHasSlots(published.meetingType);
   const visitor = createVisitor(http, published);
   const startText = http.req.query('start');
   if (!v.is(instantSchema, startText)) return http.redirect(visitor.buildUrl(published.path));
@@ -76,6 +77,7 @@ export async function submitBookingForm(
   http: HttpContext,
   published: PublishedMeetingType,
 ): Promise<Response> {
+  assertHasSlots(published.meetingType);
   const visitor = createVisitor(http, published);
   const values = await readFormValues(http);
   const props = { published, visitor, start: Date.parse(parseInput(instantSchema, values.start)), form: { values } };

@@ -5,7 +5,7 @@ import { sendPage } from '../../../pages/send-page';
 import { createVisitor } from '../../../pages/visitor';
 import { MeetingSummary } from '../../meeting-types/meeting-summary';
 import type { PublishedMeetingType } from '../../meeting-types/published-meeting-type';
-import { buildSlotCriteria } from '../../slots/slot-criteria';
+import { assertHasSlots, buildSlotCriteria } from '../../slots/slot-criteria';
 import { loadSlotCalendar } from '../../slots/pages/load-slot-calendar';
 import { SlotPicker } from '../../slots/pages/slot-picker';
 import { TimeZoneForm } from '../../../pages/time-zone-form';
@@ -15,6 +15,7 @@ export async function showBookingPage(
   http: HttpContext,
   published: PublishedMeetingType,
 ): Promise<Response> {
+  assertHasSlots(published.meetingType);
   const { meetingType, profile, path, token, allowedInterval } = published;
   const visitor = createVisitor(http, published);
   const calendar = await loadSlotCalendar(
