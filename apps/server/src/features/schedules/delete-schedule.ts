@@ -1,6 +1,7 @@
 import type { UserContext } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
 import { ApiError } from '../../http/api-error';
+import { listMeetingTypeIds } from './list-meeting-type-ids';
 import { loadVisibleSchedule } from './load-schedule';
 
 export function deleteSchedule(context: UserContext, scheduleId: string): Promise<void> {
@@ -8,7 +9,7 @@ export function deleteSchedule(context: UserContext, scheduleId: string): Promis
     const { collections, session } = transaction;
     const schedule = await loadVisibleSchedule(transaction, scheduleId);
     if (schedule.isGlobal) throw new ApiError('forbidden', `scheduleId=${scheduleId} is global and cannot be deleted`);
-    if (await collections.meetingTypes.findOne({ scheduleId }, { session }))
+    if ((await listMeetingTypeIds(transaction, schedule)).length > 0)
       throw new ApiError('schedule_in_use', `a meeting type uses scheduleId=${scheduleId}`);
     await collections.schedules.deleteOne({ _id: scheduleId }, { session });
   });

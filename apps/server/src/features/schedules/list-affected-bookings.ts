@@ -8,18 +8,23 @@ import { ACTIVE_STATUS_FILTER, type BookingDocument } from '../bookings/collecti
 import { presentBookings } from '../bookings/present-bookings';
 import { addHolidayDates } from './add-holiday-dates';
 import type { ScheduleDocument } from './collections';
+import { listMeetingTypeIds } from './list-meeting-type-ids';
 import { loadVisibleSchedule } from './load-schedule';
 
 const MAX_ITEM_COUNT = 50;
 
 /** The global schedule covers every booking that its owner hosts, except those of a type with a custom schedule. */
 async function buildScheduleBookingFilter(
-  { collections: { meetingTypes } }: UserContext,
-  { _id: scheduleId, ownerId, isGlobal }: ScheduleDocument,
+  context: UserContext,
+  schedule: ScheduleDocument,
 ): Promise<Filter<BookingDocument>> {
-  if (!isGlobal) return { meetingTypeId: { $in: await meetingTypes.distinct('_id', { scheduleId }) } };
-  const excludedTypeIds = await meetingTypes.distinct('_id', { hostIds: ownerId, scheduleId: { $ne: null } });
-  return { hostIds: ownerId, meetingTypeId: { $nin: excludedTypeIds } };
+  if (!schedule.isGlobal) return { meetingTypeId: { $in: await listMeetingTypeIds(context, schedule) } };
+  const hostFilter = { hostIds: schedule.ownerId };
+  const excludedTypeIds = await context.collections.meetingTypes.distinct('_id', {
+    ...hostFilter,
+    scheduleId: { $ne: null },
+  });
+  return { ...hostFilter, meetingTypeId: { $nin: excludedTypeIds } };
 }
 
 async function loadBookedIntervals(
