@@ -34,7 +34,7 @@ export interface SlotListing {
   /** Counts the slots that the limits left out, too. */
   slotCount: number;
   hasUnlistedDays: boolean;
-  /** Says when the slots were read. */
+  /** Says when the slots were read, and in which zone. */
   freshnessNote: string;
 }
 
@@ -107,6 +107,6 @@ export function buildSlotListing(context: Context, source: ListingSource, limits
     days,
     slotCount: slots.length,
     hasUnlistedDays: days.length < slotsByDate.size,
-    freshnessNote: `Times as of ${readTime}. The link always shows the latest.`,
+    freshnessNote: `Made on ${readTime}, ${getTimeZoneCity(timeZone)} time. The link always shows the latest times.`,
   };
 }

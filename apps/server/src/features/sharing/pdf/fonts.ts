@@ -20,7 +20,7 @@ const FALLBACK_PATTERNS = {
 };
 
 /** A word of this many wide letters still fits the narrowest column. */
-const MAX_UNBROKEN_WORD_LENGTH = 20;
+const MAX_UNBROKEN_WORD_LENGTH = 16;
 
 export function registerFonts(): void {
   const { resolve } = createRequire(import.meta.url);
@@ -31,7 +31,7 @@ export function registerFonts(): void {
     }));
     Font.register({ family, fonts });
   }
-  // The default callback applies English hyphenation to names.
+  // The default callback applies English hyphenation to names. Chinese text breaks without a hyphen.
   Font.registerHyphenationCallback((word) => (word.length > MAX_UNBROKEN_WORD_LENGTH ? [...word] : [word]));
 }
 

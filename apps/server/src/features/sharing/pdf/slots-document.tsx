@@ -52,7 +52,7 @@ function DayRow({ weekday, date, links }: ListedDay): ReactElement {
       <View style={styles.slots}>
         {links.map(({ label, url }) => (
           <Link key={label} src={url} style={styles.slot}>
-            {label}
+            <Text>{label}</Text>
           </Link>
         ))}
       </View>
@@ -82,7 +82,8 @@ function SlotsDocument(input: SlotsPdfInput): ReactElement {
   const { hostName, meetingName, color, isPoll, days, slotCount, hasUnlistedDays, url } = input;
   return (
     <Document title={`${meetingName} with ${hostName}`} author={hostName} creator={PRODUCT_NAME} language="en">
-      <Page size="A4" style={styles.page}>
+      {/* The default pagination lays out all remaining rows again for each page, which takes quadratic time. */}
+      <Page size="A4" style={styles.page} experimentalPagination>
         <View style={[styles.colorBar, { backgroundColor: PALETTE[color].solid }]} fixed />
         <Footer {...input} />
         <Header {...input} />

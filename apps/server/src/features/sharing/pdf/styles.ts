@@ -11,8 +11,8 @@ export const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xxl },
   summary: { flex: 1, gap: SPACING.sm },
   hostName: { fontSize: 12, fontWeight: 600, color: LIGHT_COLORS.textMuted },
-  meetingName: { fontSize: 24, fontWeight: 600 },
-  description: { lineHeight: 1.45, fontSize: 10, color: LIGHT_COLORS.textMuted },
+  meetingName: { fontSize: 22, fontWeight: 600 },
+  description: { maxLines: 6, textOverflow: 'ellipsis', lineHeight: 1.5, fontSize: 10, color: LIGHT_COLORS.textMuted },
   qrCard: { alignItems: 'center', gap: SPACING.md, padding: SPACING.md, border: RULE, borderRadius: RADIUS.chip },
   details: {
     flexDirection: 'row',
@@ -41,6 +41,7 @@ export const styles = StyleSheet.create({
   slots: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.xs },
   slot: {
     minWidth: 48.5,
+    alignItems: 'center',
     paddingVertical: 6,
     paddingHorizontal: 2,
     borderRadius: 6,
@@ -48,7 +49,6 @@ export const styles = StyleSheet.create({
     color: LIGHT_COLORS.accent,
     fontSize: 9,
     fontWeight: 600,
-    textAlign: 'center',
     textDecoration: 'none',
   },
   seeAll: { paddingTop: SPACING.md, borderTop: RULE, fontWeight: 600 },

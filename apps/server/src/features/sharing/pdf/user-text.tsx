@@ -2,19 +2,43 @@
 import { Text, type Styles } from '@react-pdf/renderer';
 import type { ReactElement } from 'react';
 import { listFontFamilies } from './fonts';
+import { shapeArabic } from './shape-arabic';
 
-/** No font has emoji, and the renderer would print other letters in their place. */
 const EMOJI_PATTERN =
   /\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F|\u200D(?=\p{Extended_Pictographic})|\uFE0F/gu;
 
+const SUPPORTED_SCRIPTS = [
+  'Common',
+  'Inherited',
+  'Latin',
+  'Greek',
+  'Cyrillic',
+  'Arabic',
+  'Hebrew',
+  'Devanagari',
+  'Han',
+  'Hiragana',
+  'Katakana',
+];
+const UNSUPPORTED_SCRIPT_PATTERN = new RegExp(
+  `[^${SUPPORTED_SCRIPTS.map((script) => `\\p{Script=${script}}`).join('')}]`,
+  'gu',
+);
+
 const STARTS_RIGHT_TO_LEFT_PATTERN = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
+/** The renderer prints a wrong letter for a character that no font has, so emoji are dropped and others become a box. */
+function replaceUnprintableCharacters(text: string): string {
+  return text.replace(EMOJI_PATTERN, '').replace(UNSUPPORTED_SCRIPT_PATTERN, '□').replaceAll('\t', ' ').trim();
+}
+
 /** Prints text that a user typed, with the fonts and the base direction of its script. */
-export function UserText({ text, style }: { text: string; style?: Styles[string] }): ReactElement {
-  const printableText = text.replace(EMOJI_PATTERN, '').trim();
+export function UserText({ text, style }: { text: string; style: Styles[string] }): ReactElement {
+  // NFC joins accents to their letters, which avoids marks that the renderer would misplace.
+  const printableText = shapeArabic(replaceUnprintableCharacters(text.normalize('NFC')));
   const direction = STARTS_RIGHT_TO_LEFT_PATTERN.test(printableText) ? 'rtl' : 'ltr';
   return (
-    <Text style={{ textAlign: 'left', ...style, direction, fontFamily: listFontFamilies(printableText) }}>
+    <Text style={{ ...style, textAlign: 'left', direction, fontFamily: listFontFamilies(printableText) }}>
       {printableText}
     </Text>
   );
