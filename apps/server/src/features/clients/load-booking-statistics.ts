@@ -2,6 +2,9 @@ import type { UserContext } from '../../context';
 import { buildHostVisibilityFilter } from '../../permissions';
 import { ACTIVE_STATUS_FILTER } from '../bookings/collections';
 
+/** Without this hint, the planner can choose an index of the visibility filter and scan all of a host's bookings. */
+const CLIENT_INDEX = { 'participants.clientId': 1, start: 1, _id: 1 };
+
 export interface BookingStatistics {
   /** The client's id. */
   _id: string;
@@ -37,7 +40,7 @@ export async function loadBookingStatistics(
     },
   ];
   const statistics = await collections.bookings
-    .aggregate<BookingStatistics>(pipeline, { batchSize: clientIds.length + 1 })
+    .aggregate<BookingStatistics>(pipeline, { hint: CLIENT_INDEX, batchSize: clientIds.length + 1 })
     .toArray();
   return new Map(statistics.map((entry) => [entry._id, entry]));
 }
