@@ -1,11 +1,11 @@
 import type { MeetingType, MeetingTypeInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { createId } from '../../database/create-id';
-import { runTransaction } from '../../database/run-transaction';
 import type { MeetingTypeDocument } from './collections';
 import { presentMeetingType } from './present-meeting-types';
 import { createDefaultHosting } from './resolve-hosting';
 import { resolveSettings, type MeetingTypeSettings } from './resolve-settings';
+import { runSettingsTransaction } from './run-settings-transaction';
 import { generateSlug, rethrowSlugConflict } from './slugs';
 
 /** Inserts a type that the caller owns. A null `slug` is generated from the name. */
@@ -43,7 +43,7 @@ export async function createMeetingType(
     secretToken: null,
     poll: null,
   } as const;
-  const meetingType = await runTransaction(context, async (transaction) =>
+  const meetingType = await runSettingsTransaction(context, async (transaction) =>
     insertMeetingType(transaction, await resolveSettings(transaction, defaults, input), slug),
   );
   return presentMeetingType(context, meetingType);

@@ -1,11 +1,11 @@
 import { LIMITS, type MeetingType } from '@repo/contracts';
 import type { UserContext } from '../../context';
-import { runTransaction } from '../../database/run-transaction';
 import { isOrganizationAdmin } from '../../permissions';
 import { insertMeetingType } from './create-meeting-type';
 import { loadEditableMeetingType } from './load-meeting-type';
 import { presentMeetingType } from './present-meeting-types';
 import { createSecretToken } from './resolve-settings';
+import { runSettingsTransaction } from './run-settings-transaction';
 
 const COPY_SUFFIX = ' (copy)';
 
@@ -16,8 +16,8 @@ function createCopyName(name: string): string {
 
 /** The copy is inactive, so that nothing is published before it is edited. Only an admin's copy keeps teammates as hosts. */
 export async function duplicateMeetingType(context: UserContext, meetingTypeId: string): Promise<MeetingType> {
-  const { actor } = context;
-  const copy = await runTransaction(context, async (transaction) => {
+  const copy = await runSettingsTransaction(context, async (transaction) => {
+    const { actor } = transaction;
     const source = await loadEditableMeetingType(transaction, meetingTypeId);
     const { poll } = source;
     const settings = {

@@ -1,9 +1,9 @@
 import type { MeetingType } from '@repo/contracts';
 import type { UserContext } from '../../context';
-import { runTransaction } from '../../database/run-transaction';
 import type { MeetingTypeDocument } from './collections';
 import { loadEditableMeetingType } from './load-meeting-type';
 import { presentMeetingType } from './present-meeting-types';
+import { runSettingsTransaction } from './run-settings-transaction';
 import { rethrowSlugConflict } from './slugs';
 
 type MeetingTypeChanges = Partial<MeetingTypeDocument>;
@@ -20,7 +20,7 @@ export async function editMeetingType(
     transaction: UserContext,
   ) => MeetingTypeChanges | Promise<MeetingTypeChanges>,
 ): Promise<MeetingType> {
-  const meetingType = await runTransaction(context, async (transaction) => {
+  const meetingType = await runSettingsTransaction(context, async (transaction) => {
     const { collections, session } = transaction;
     const stored = await loadEditableMeetingType(transaction, meetingTypeId);
     const changes = await computeChanges(stored, transaction);

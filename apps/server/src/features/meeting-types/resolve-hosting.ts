@@ -2,6 +2,7 @@ import type { MeetingTypeInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { createValidationError } from '../../http/api-error';
 import { assertOrganizationAdmin, buildOwnerVisibilityFilter, resolveOrgId } from '../../permissions';
+import { resolveUpdatedOrgId } from '../clients/record-scope';
 import type { MeetingTypeDocument } from './collections';
 
 /** Whose calendars and which schedule a meeting type uses. */
@@ -48,19 +49,15 @@ async function resolveScheduleId(
   throw createValidationError({
     scheduleId:
       orgId === null
-        ? 'A personal meeting type needs a personal schedule, or your global one.'
-        : 'An organization’s meeting type needs one of its schedules, or the global one.',
+        ? 'That schedule belongs to the organization. Choose a personal one, or Global.'
+        : 'That schedule is personal. Move it into the organization first, or choose another.',
   });
 }
 
 /** Applies `input` to `stored`, and refuses a scope, host or schedule that the caller may not choose. */
 export async function resolveHosting(context: UserContext, stored: Hosting, input: HostingInput): Promise<Hosting> {
   const { scope, hostIds = stored.hostIds, scheduleId = stored.scheduleId } = input;
-  const orgId = scope ? resolveOrgId(context.actor, scope) : stored.orgId;
-  if (stored.orgId !== null && orgId === null) {
-    throw createValidationError({ scope: 'A meeting type can’t be moved out of the organization.' });
-  }
-  const hosting = { orgId, hostIds, scheduleId };
+  const hosting = { orgId: resolveUpdatedOrgId(context.actor, stored, scope), hostIds, scheduleId };
   await assertValidHosts(context, stored, hosting);
   return { ...hosting, scheduleId: await resolveScheduleId(context, stored, hosting) };
 }
