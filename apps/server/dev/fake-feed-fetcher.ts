@@ -21,6 +21,6 @@ export class FakeFeedFetcher implements FeedFetcher {
     if (icsText === undefined) throw new FeedError('not_found', 'url is neither a sample feed nor set with setFeed');
     const etag = hashToken(icsText);
     if (validators?.etag === etag) return { isModified: false };
-    return { isModified: true, icsText, validators: { etag, lastModified: null } };
+    return { isModified: true, icsBytes: Buffer.from(icsText), validators: { etag, lastModified: null } };
   }
 }

@@ -11,7 +11,7 @@ export interface FeedValidators {
   lastModified: string | null;
 }
 
-export type FeedResponse = { isModified: false } | { isModified: true; icsText: string; validators: FeedValidators };
+export type FeedResponse = { isModified: false } | { isModified: true; icsBytes: Buffer; validators: FeedValidators };
 
 export interface FeedFetcher {
   /** `validators` makes the request conditional. Rejects with a `FeedError`. */
@@ -68,7 +68,7 @@ async function followRedirects(
 }
 
 /** Counts bytes after decompression, which Content-Length does not. */
-async function readText({ body }: Response): Promise<string> {
+async function readBody({ body }: Response): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   try {
@@ -82,7 +82,7 @@ async function readText({ body }: Response): Promise<string> {
   }
   if (byteCount > MAX_DECODED_BYTE_COUNT)
     throw new FeedError('too_large', `body exceeded ${MAX_DECODED_BYTE_COUNT} decoded bytes`);
-  return Buffer.concat(chunks).toString();
+  return Buffer.concat(chunks);
 }
 
 async function readResponse(response: Response, isConditional: boolean): Promise<FeedResponse> {
@@ -90,7 +90,7 @@ async function readResponse(response: Response, isConditional: boolean): Promise
   if (status === 304 && isConditional) return { isModified: false };
   if (status !== 200) throw new FeedError(ERROR_CODES_BY_STATUS[status] ?? 'provider_error', `status=${status}`);
   const validators = { etag: headers.get('ETag'), lastModified: headers.get('Last-Modified') };
-  return { isModified: true, icsText: await readText(response), validators };
+  return { isModified: true, icsBytes: await readBody(response), validators };
 }
 
 function convertToFeedError(error: unknown): FeedError {

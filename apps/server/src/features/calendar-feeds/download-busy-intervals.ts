@@ -60,7 +60,7 @@ export async function downloadBusyIntervals(
   if (!response.isModified) return undefined;
 
   const input = {
-    icsText: response.icsText,
+    icsBytes: response.icsBytes,
     timeZone,
     queryInterval: { start: now - PAST_COVERAGE_MS, end: now + FUTURE_COVERAGE_MS },
     ignoredUids: await listHostedBookingUids(context, feed.userId, now),

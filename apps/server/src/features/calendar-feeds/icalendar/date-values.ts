@@ -15,15 +15,15 @@ export interface EventDuration {
   exactMs: number;
 }
 
-const DATE_VALUE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?)?(Z)?$/i;
+const DATE_VALUE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T([01]\d|2[0-4]):?([0-5]\d):?([0-5]\d|60)?)?(Z)?$/i;
 
 /** `zone` applies unless `text` is a UTC time. */
 export function parseDateValue(text: string, zone: Zone): DateValue {
-  const [, year, month, day, hour, minute = '00', second = '00', utcSuffix] =
-    DATE_VALUE_PATTERN.exec(text.trim()) ?? [];
-  const midnight = Date.parse(`${year}-${month}-${day}T00:00:00Z`);
-  const wallTime = midnight + Date.parse(`1970-01-01T${hour ?? '00'}:${minute}:${second}Z`);
-  if (Number.isNaN(wallTime) || new Date(midnight).getUTCDate() !== Number(day))
+  const [, year, month, day, hour, minute = 0, second = 0, utcSuffix] = DATE_VALUE_PATTERN.exec(text.trim()) ?? [];
+  const midnight = Date.UTC(Number(year), Number(month) - 1, Number(day));
+  const wallTime = midnight + ((Number(hour ?? 0) * 60 + Number(minute)) * 60 + Number(second)) * SECOND_MS;
+  // Date.UTC carries an impossible day or month into another month.
+  if (new Date(midnight).getUTCMonth() !== Number(month) - 1)
     throw new RangeError(`text must be a DATE or DATE-TIME, received ${text}`);
   const isDate = hour === undefined;
   return { wallTime, zone: utcSuffix && !isDate ? UTC_ZONE : zone, isDate };

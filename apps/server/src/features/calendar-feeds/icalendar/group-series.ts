@@ -6,6 +6,7 @@ function getSequence(event: Component): number {
 
 /** Among events with one RECURRENCE-ID, or with none, keeps those with the highest SEQUENCE. */
 function dropSupersededEvents(events: Component[]): Component[] {
+  if (events.length === 1) return events;
   const getKey = (event: Component): string | undefined => findProperty(event, 'RECURRENCE-ID')?.value;
   const maxSequences = new Map<string | undefined, number>();
   for (const event of events) {

@@ -21,16 +21,20 @@ const PROPERTY_NAMES = [
   ...['DTSTART', 'DTEND', 'DURATION', 'RRULE', 'RDATE', 'EXDATE', 'RECURRENCE-ID'],
   ...['TZID', 'TZOFFSETFROM', 'TZOFFSETTO'],
 ];
-const CONTENT_LINE_PATTERN = new RegExp(`^(${PROPERTY_NAMES.join('|')}) *([;:].*)`, 'gim');
+/** A line with its continuation lines. */
+const FOLDED_LINE_PATTERN = /[^\r\n]+(?:[\r\n]+[ \t][^\r\n]*)*/g;
+const FOLD_PATTERN = /[\r\n]+[ \t]/g;
+const PROPERTY_NAME_PATTERN = new RegExp(`^(?:${PROPERTY_NAMES.join('|')})(?= *[;:])`, 'i');
 /** Splits at the first colon outside double quotes. */
 const PARAMETERS_AND_VALUE_PATTERN = /^((?:"[^"]*"|[^:"])*):(.*)/;
-const FOLD_PATTERN = /(?:\r{0,2}\n|\r)[ \t]/g;
 const TOP_LEVEL_NAMES = new Set(['VEVENT', 'VTIMEZONE']);
 
 function* readProperties(icsText: string): Generator<Property> {
-  const unfoldedText = icsText.trimStart().replace(FOLD_PATTERN, '');
-  for (const [, name = '', remainder = ''] of unfoldedText.matchAll(CONTENT_LINE_PATTERN)) {
-    const [, parameters = '', value = ''] = PARAMETERS_AND_VALUE_PATTERN.exec(remainder) ?? [];
+  for (const [foldedLine] of icsText.matchAll(FOLDED_LINE_PATTERN)) {
+    const line = foldedLine.replace(FOLD_PATTERN, '').trimStart();
+    const name = PROPERTY_NAME_PATTERN.exec(line)?.[0];
+    if (!name) continue;
+    const [, parameters = '', value = ''] = PARAMETERS_AND_VALUE_PATTERN.exec(line.slice(name.length)) ?? [];
     yield { name: name.toUpperCase(), parameters, value: value.trim() };
   }
 }
