@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { phoneInputSchema } from './clients';
 import {
   createLineSchema,
   createOptionalTextSchema,
@@ -7,7 +8,6 @@ import {
   instantSchema,
   inviteeSchema,
   longTextSchema,
-  phoneSchema,
   timeZoneSchema,
 } from './fields';
 import { LIMITS } from './limits';
@@ -36,7 +36,7 @@ export const participantInputSchema = v.pipe(
     clientId: v.optional(idSchema),
     name: v.optional(createLineSchema(LIMITS.nameLength), ''),
     email: v.optional(createOptionalTextSchema(emailSchema), null),
-    phone: v.optional(createOptionalTextSchema(phoneSchema), null),
+    phone: v.optional(phoneInputSchema, {}),
     timeZone: v.optional(createOptionalTextSchema(timeZoneSchema), null),
   }),
   v.forward(

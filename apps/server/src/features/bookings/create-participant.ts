@@ -28,7 +28,14 @@ export async function createHostParticipant(
   if (!clientId) {
     // A co-host may not see the owner's clients, so a person whom they type becomes their own client.
     const clientScope = canEditRecord(actor, scope) ? scope : { ownerId: actor.user._id, orgId: scope.orgId };
-    const details = { name, email, phoneE164: phone, timeZone: timeZone ?? actor.user.timeZone, note: '', status };
+    const details = {
+      name,
+      email,
+      phoneE164: phone.number,
+      timeZone: timeZone ?? actor.user.timeZone,
+      note: '',
+      status,
+    };
     return createParticipant(context, clientScope, details);
   }
   const client = requireFound(
