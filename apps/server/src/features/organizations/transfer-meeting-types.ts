@@ -4,13 +4,11 @@ import type { MeetingTypeDocument } from '../meeting-types/collections';
 import { generateSlug } from '../meeting-types/slugs';
 import type { MemberRemoval } from './collections';
 
-type MeetingTypeChanges = Partial<MeetingTypeDocument>;
-
 /** Saves `changes`. A type that moves to another handle gets a numeric suffix if its slug is taken there. */
 async function saveMeetingType(
   transaction: Context,
   { _id, slug, profileId }: MeetingTypeDocument,
-  changes: MeetingTypeChanges & { profileId: string },
+  changes: Partial<MeetingTypeDocument> & { profileId: string },
 ): Promise<void> {
   const { collections, session } = transaction;
   const isSlugTaken =
@@ -47,15 +45,15 @@ export async function transferMemberMeetingTypes(
   await collections.schedules.updateMany({ ownerId: userId, orgId }, { $set: { ownerId: newOwnerId } }, { session });
 }
 
-/** Gives each owner of a meeting type a personal copy of every teammate's custom schedule that their types use. */
+/** Gives the owner of a meeting type a personal copy of its custom schedule, if a teammate owns that. */
 async function copyTeammateSchedules({ collections, session }: Context, orgId: string): Promise<void> {
   for (const schedule of await collections.schedules.find({ orgId }, { session }).toArray()) {
-    const filter = { orgId, scheduleId: schedule._id };
-    for (const ownerId of await collections.meetingTypes.distinct('ownerId', filter, { session })) {
+    const usageFilter = { orgId, scheduleId: schedule._id };
+    for (const ownerId of await collections.meetingTypes.distinct('ownerId', usageFilter, { session })) {
       if (ownerId === schedule.ownerId) continue;
       const scheduleId = createId();
       await collections.schedules.insertOne({ ...schedule, _id: scheduleId, ownerId, orgId: null }, { session });
-      await collections.meetingTypes.updateMany({ ...filter, ownerId }, { $set: { scheduleId } }, { session });
+      await collections.meetingTypes.updateMany({ ...usageFilter, ownerId }, { $set: { scheduleId } }, { session });
     }
   }
 }
