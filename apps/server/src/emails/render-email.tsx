@@ -18,7 +18,7 @@ function buildColorRules(colors: ThemeColors): string {
 const BUTTON_STYLE = `display:inline-block;margin:8px 8px 0 0;padding:14px 20px;border-radius:${RADIUS.control}px;font-weight:600;text-decoration:none`;
 const PRIMARY_COLORS = `background:${LIGHT_COLORS.accent};color:${LIGHT_COLORS.onAccent}`;
 const SECONDARY_COLORS = `background:${LIGHT_COLORS.fill};color:${LIGHT_COLORS.text}`;
-const CHIP_STYLE = `display:inline-block;min-width:52px;margin:6px 6px 0 0;padding:11px 10px;border-radius:${RADIUS.chip}px;background:${LIGHT_COLORS.accentSoft};color:${LIGHT_COLORS.accent};font-weight:600;text-align:center;text-decoration:none`;
+const CHIP_STYLE = `display:inline-block;min-width:54px;margin:6px 6px 0 0;padding:11px 7px;border-radius:${RADIUS.chip}px;background:${LIGHT_COLORS.accentSoft};color:${LIGHT_COLORS.accent};font-weight:600;text-align:center;text-decoration:none`;
 const ROW_STYLE = `padding:12px 0;border-top:1px solid ${LIGHT_COLORS.border}`;
 const MUTED_STYLE = `color:${LIGHT_COLORS.textMuted};font-size:14px;line-height:19px`;
 

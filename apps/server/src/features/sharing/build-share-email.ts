@@ -1,4 +1,3 @@
-import { formatCount } from '@repo/time';
 import type { EmailContent } from '../../emails/email-content';
 import type { ListingLimits, SlotListing } from './slot-listing';
 
@@ -10,7 +9,7 @@ export function buildShareEmail(listing: SlotListing, senderName: string, messag
   const invitation = isPoll
     ? `${senderName} would like to know which of these times work for you.`
     : `${senderName} shared these times with you. Pick one to book it.`;
-  const seeAllLabel = slotCount === 1 ? 'Open the booking page' : `See all ${formatCount(slotCount, 'time')}`;
+  const seeAllLabel = slotCount === 1 ? 'Open the booking page' : `See all ${slotCount} times`;
   return {
     subject: `${isPoll ? 'Vote on' : 'Pick'} a time for ${meetingName} with ${senderName}`,
     heading: meetingName,

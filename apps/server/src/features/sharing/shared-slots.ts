@@ -6,6 +6,8 @@ import { ApiError, createValidationError } from '../../http/api-error';
 import type { MeetingTypeDocument } from '../meeting-types/collections';
 import { loadVisibleMeetingType } from '../meeting-types/load-meeting-type';
 import { isPollOpen } from '../polls/is-poll-open';
+import { listVotableCandidates } from '../polls/list-votable-candidates';
+import { requirePoll } from '../polls/load-poll';
 import { listFreeSlots, type FreeSlot } from '../slots/list-free-slots';
 import { buildSlotCriteria } from '../slots/slot-criteria';
 import type { ShareLinkDocument } from './collections';
@@ -22,7 +24,7 @@ export function getSharedInterval({ rangeStart, rangeEnd, timeZone }: ShareSelec
   return rangeStart && rangeEnd ? getDateRangeInterval(rangeStart, rangeEnd, timeZone) : { start: 0, end: Infinity };
 }
 
-/** Lists the free slots, or an open poll's future candidates, that start in `interval`, ascending. */
+/** Lists the free slots, or the candidates of an open poll that take votes, that start in `interval`, ascending. */
 export async function listSharedSlots(
   context: Context,
   meetingType: MeetingTypeDocument,
@@ -30,12 +32,10 @@ export async function listSharedSlots(
 ): Promise<SharedSlot[]> {
   if (!meetingType.poll) return listFreeSlots(context, buildSlotCriteria(meetingType), interval);
 
-  const now = context.clock.getNow();
-  if (!isPollOpen(meetingType, now)) throw new ApiError('poll_closed', `poll ${meetingType._id} is closed`);
-  return meetingType.poll.candidateSlots
-    .map((candidate) => ({ start: candidate.getTime() }))
-    .filter(({ start }) => start > now.getTime() && start >= interval.start && start < interval.end)
-    .sort((first, second) => first.start - second.start);
+  if (!isPollOpen(meetingType, context.clock.getNow()))
+    throw new ApiError('poll_closed', `poll ${meetingType._id} is closed`);
+  const candidates = await listVotableCandidates(context, requirePoll(meetingType), { allowedInterval: interval });
+  return candidates.filter(({ isFull }) => !isFull).map(({ start }) => ({ start: start.getTime() }));
 }
 
 export function assertHasSlots(slots: SharedSlot[]): void {
