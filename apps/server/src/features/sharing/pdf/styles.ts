@@ -48,8 +48,6 @@ export const styles = StyleSheet.create({
     backgroundColor: LIGHT_COLORS.accentSoft,
     color: LIGHT_COLORS.accent,
     fontSize: 9,
-    // Times need none of these features, which take a fifth of the render time.
-    fontFeatureSettings: { calt: false, ccmp: false, kern: false, mark: false, mkmk: false },
     fontWeight: 600,
     textDecoration: 'none',
   },
