@@ -1,8 +1,11 @@
 import jsQR from 'jsqr';
 import { extractLinks, extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
-// The pdf.js in unpdf needs the global `Iterator`, which Node 20 lacks.
+// The pdf.js in unpdf needs these two built-ins, which Node 20 lacks.
 globalThis.Iterator ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) };
+ArrayBuffer.prototype.transferToFixedLength ??= function copyToLength(byteLength) {
+  return this.slice(0, byteLength);
+};
 
 export function fetchPdf(server, link) {
   return fetch(link.pdfUrl.replace(server.config.publicUrl, server.url));
