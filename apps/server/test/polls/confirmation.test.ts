@@ -3,8 +3,10 @@ import { beforeEach, expect, test } from 'vitest';
 import { createApiClient } from '../support/api-client';
 import { findEmail, parseInvitation } from '../support/emails';
 import { createBooking, createMeetingType, createUser, insertOrganization } from '../support/factories';
+import { submitMeetingTypeUpdate } from '../support/meeting-types';
 import { listBookings } from '../support/organizations';
 import {
+  buildPollSettings,
   CLOSES_AT,
   createPoll,
   createVote,
@@ -69,6 +71,15 @@ test('the other voters get the result without an invitation or the video link', 
   expect(email.subject).toBe('Poll result: Planning with Sofia Lind');
   expect(email.text).toContain('10 February 2027, 14:00');
   expect(JSON.stringify(email)).not.toMatch(/VCALENDAR|meet\.example\.com|Mei/);
+});
+
+test('a voter whose only candidate was removed still gets the result', async () => {
+  const poll = await createVotedPoll();
+  await submitMeetingTypeUpdate(host, poll, { poll: buildPollSettings({ candidateSlots: [WEDNESDAY] }) });
+
+  await submitConfirmation(host, poll, WEDNESDAY);
+
+  expect(findEmail(await server.deliverEmails(), TOM.email).subject).toContain('Poll result');
 });
 
 test('a booked voter’s email does not name the other voters', async () => {

@@ -1,8 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createBooking, createMeetingType, createUser } from '../support/factories';
+import { createBooking, createMeetingType, createUser, insertOrganization } from '../support/factories';
 import { getMeetingType, submitMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
-import { createTeam, listMeetingTypes } from '../support/organizations';
+import { listMeetingTypes } from '../support/organizations';
 import {
   buildPollSettings,
   CLOSES_AT,
@@ -164,8 +164,9 @@ describe('suggestions', () => {
   });
 
   test('do not reveal a teammate’s calendar to a member', async () => {
-    const { admin, member } = await createTeam(await createTestServer());
+    const member = await createUser(server, { displayName: 'Rina Shah' });
+    await insertOrganization(server, host, { members: [member] });
 
-    expect((await suggestSlots(member, { hostIds: [admin.id] })).status).toBe(403);
+    expect((await suggestSlots(member, { hostIds: [host.id] })).status).toBe(403);
   });
 });

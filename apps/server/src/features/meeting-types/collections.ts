@@ -36,6 +36,7 @@ export const INDEXES: Record<'meetingTypes', IndexDescription[]> = {
   meetingTypes: [
     { key: { profileId: 1, slug: 1 }, unique: true },
     { key: { hostIds: 1 } },
+    { key: { scheduleId: 1 } },
     { key: { orgId: 1, ownerId: 1 } },
   ],
 };

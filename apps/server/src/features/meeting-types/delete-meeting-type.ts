@@ -1,3 +1,5 @@
+import { LIMITS } from '@repo/contracts';
+import { MINUTE_MS } from '@repo/time';
 import type { UserContext } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
 import { ApiError } from '../../http/api-error';
@@ -9,9 +11,11 @@ export function deleteMeetingType(context: UserContext, meetingTypeId: string): 
   return runTransaction(context, async (transaction) => {
     const { collections, clock, session } = transaction;
     await loadEditableMeetingType(transaction, meetingTypeId);
+    const now = clock.getNow();
+    const earliestStart = new Date(now.getTime() - LIMITS.maxDurationMin * MINUTE_MS);
     const futureBooking = await collections.bookings.findOne(
-      { meetingTypeId, status: ACTIVE_STATUS_FILTER, end: { $gt: clock.getNow() } },
-      { session, sort: { start: -1 }, projection: { _id: 1 } },
+      { meetingTypeId, status: ACTIVE_STATUS_FILTER, start: { $gt: earliestStart }, end: { $gt: now } },
+      { session, projection: { _id: 1 } },
     );
     if (futureBooking) {
       throw new ApiError(

@@ -35,7 +35,7 @@ function MeetingLink({
 }): JSX.Element {
   const { slug, name, color, description, durationMin, location, kind, maxParticipants } = meetingType;
   const facts = [formatDuration(durationMin), formatPublicLocation(location)];
-  if (kind === 'group') facts.push(`Group of up to ${formatCount(maxParticipants, 'person', 'people')}`);
+  if (kind === 'group') facts.push(`Up to ${formatCount(maxParticipants, 'person', 'people')}`);
   return (
     <a class={`meeting-link ${color}`} href={`/${listing.profile.handle}/${slug}`}>
       <span>

@@ -41,7 +41,7 @@ async function bookVoters(
   );
   if (matchedCount === 0) throw createConfirmedError(meetingType._id);
 
-  const otherVotes = votes.filter((vote) => vote.slotStarts.length > 0 && !slotVotes.includes(vote));
+  const otherVotes = votes.filter((vote) => !slotVotes.includes(vote));
   await enqueueResultEmails(transaction, meetingType, slot.start, otherVotes);
   return bookingId;
 }

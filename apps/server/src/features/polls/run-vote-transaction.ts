@@ -21,7 +21,7 @@ async function assertVoteAllowed(context: Context, meetingType: PollMeetingType,
   }
   if (request.slotStarts.length > maxVotesPerInvitee) {
     throw new ApiError('vote_limit_exceeded', `slotStarts exceeds maxVotesPerInvitee=${maxVotesPerInvitee}`, {
-      slotStarts: `Choose at most ${formatCount(maxVotesPerInvitee, 'time')}.`,
+      slotStarts: `You chose ${request.slotStarts.length}. Choose at most ${formatCount(maxVotesPerInvitee, 'time')}.`,
     });
   }
   const candidates = await listVotableCandidates(context, meetingType, request);

@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
-import { loadUsers } from '../../auth/profiles';
-import { formatHostNames } from '../../meeting-types/host-names';
+import { loadUsers, presentHost } from '../../auth/profiles';
+import { formatNames } from '../../bookings/emails/booking-notice';
 import type { PollMeetingType } from '../load-poll';
 
 export interface PollSender {
@@ -11,8 +11,9 @@ export interface PollSender {
 
 export async function loadPollSender(context: Context, meetingType: PollMeetingType): Promise<PollSender> {
   const usersById = await loadUsers(context, meetingType.hostIds);
+  const hostNames = meetingType.hostIds.map((hostId) => presentHost(usersById, hostId).displayName);
   return {
-    title: `${meetingType.name} with ${formatHostNames(meetingType, usersById)}`,
+    title: `${meetingType.name} with ${formatNames(hostNames)}`,
     replyTo: usersById.get(meetingType.hostIds[0] ?? '')?.email,
   };
 }

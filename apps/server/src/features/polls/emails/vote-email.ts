@@ -32,7 +32,7 @@ function listVoteDetails({ durationMin, poll }: PollMeetingType, vote: PollVoteD
   const { formatDay, formatDateTime, formatTimeRange } = createTimeFormatter(vote);
   const starts = vote.slotStarts.map((start) => start.getTime());
   const lines = starts.map(
-    (start) => `${formatDay(start, 'long')}, ${formatTimeRange(start, start + durationMin * MINUTE_MS)}`,
+    (start) => `${formatDay(start, 'short')}, ${formatTimeRange(start, start + durationMin * MINUTE_MS)}`,
   );
   return [
     { label: 'You voted for', value: lines.join('\n') || 'No times at the moment' },

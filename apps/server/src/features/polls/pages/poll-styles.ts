@@ -5,10 +5,10 @@ export const POLL_STYLES = `
 .ballot legend { padding: 0; margin-bottom: 12px }
 .ballot legend h2 { margin-bottom: 4px }
 .ballot h3 { margin-bottom: 6px; font-size: 14px; font-weight: 600 }
-.choices { display: grid; grid-template-columns: repeat(auto-fill, minmax(200px, 1fr)); gap: 8px }
+.choices { display: grid; gap: 8px }
 .choice { display: flex; align-items: center; gap: 12px; min-height: 50px; padding: 6px 14px; border: 1px solid var(--border); border-radius: ${RADIUS.control}px; background: var(--surface); font-weight: 600; font-variant-numeric: tabular-nums; cursor: pointer }
 .choice input { flex: none; width: 20px; height: 20px; accent-color: var(--accent); outline: 0 }
-.choice small { margin-left: auto; font-size: 13px; font-weight: 500 }
+.choice small { flex: none; margin-left: auto; font-size: 13px; font-weight: 500 }
 .choice:hover { border-color: var(--accent) }
 .choice:has(:checked) { border-color: var(--accent); background: var(--accentSoft); color: var(--accent) }
 .choice:has(:focus-visible) { outline: 2px solid var(--accent); outline-offset: 2px }
