@@ -23,6 +23,11 @@ export const INDEXES: Record<'clients', IndexDescription[]> = {
     { key: { ownerId: 1, orgId: 1, email: 1 } },
     { key: { ownerId: 1, orgId: 1, phoneE164: 1 } },
     { key: { ownerId: 1, orgId: 1, searchText: 1, _id: 1 } },
-    { key: { orgId: 1, searchText: 1, _id: 1 } },
+    // Partial, so that a query for one user's personal clients cannot scan those of all users.
+    {
+      key: { orgId: 1, searchText: 1, _id: 1 },
+      name: 'organization_clients',
+      partialFilterExpression: { orgId: { $gt: '' } },
+    },
   ],
 };
