@@ -2,21 +2,14 @@ import { endpoints } from '@repo/contracts';
 import { describe, expect, test } from 'vitest';
 import { matchOrCreateClient } from '../../src/features/clients/match-or-create-client';
 import { createClient, listClientNames, listClients } from '../support/client-factories';
-import { createBooking, createHostWithMeetingType, createUser, insertOrganization } from '../support/factories';
+import { createBooking, createHostWithMeetingType, createUser } from '../support/factories';
+import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 const EMAIL = 'mei@example.com';
 
 function sendUpdate(user, client, fields) {
   return user.send(endpoints.updateClient, { params: { id: client.id }, body: { name: client.name, ...fields } });
-}
-
-async function createTeam() {
-  const server = await createTestServer();
-  const owner = await createUser(server);
-  const member = await createUser(server, { displayName: 'Rina Shah' });
-  await insertOrganization(server, owner, { members: [member] });
-  return { owner, member };
 }
 
 describe('creating', () => {
@@ -61,7 +54,7 @@ describe('creating', () => {
   });
 
   test('a new client defaults to the organization, where a personal client’s email is no duplicate', async () => {
-    const { member } = await createTeam();
+    const { member } = await createTeam(await createTestServer());
     await createClient(member, { email: EMAIL, scope: 'personal' });
 
     const client = await createClient(member, { email: EMAIL });
@@ -136,7 +129,7 @@ describe('updating', () => {
   });
 
   test('a personal client moves into the organization', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(await createTestServer());
     const client = await createClient(member, { scope: 'personal' });
 
     await sendUpdate(member, client, { scope: 'organization' });
@@ -145,7 +138,7 @@ describe('updating', () => {
   });
 
   test('an organization’s client cannot become personal', async () => {
-    const { member } = await createTeam();
+    const { member } = await createTeam(await createTestServer());
     const client = await createClient(member);
 
     const { body } = await sendUpdate(member, client, { scope: 'personal' });
@@ -154,7 +147,7 @@ describe('updating', () => {
   });
 
   test('an admin’s edit keeps the client’s owner', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(await createTestServer());
     const client = await createClient(member);
 
     const { body } = await sendUpdate(owner, client, { name: 'Mei Okafor' });
@@ -164,7 +157,7 @@ describe('updating', () => {
 });
 
 test.each(['getClient', 'updateClient', 'deleteClient'])('%s answers 404 for a teammate’s client', async (name) => {
-  const { owner, member } = await createTeam();
+  const { owner, member } = await createTeam(await createTestServer());
   const client = await createClient(owner);
   const body = name === 'updateClient' ? { name: 'Changed' } : undefined;
 

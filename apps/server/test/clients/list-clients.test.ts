@@ -1,7 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { describe, expect, test } from 'vitest';
 import { createClient, listClientNames, listClients } from '../support/client-factories';
-import { createBooking, createHostWithMeetingType, createUser, insertOrganization } from '../support/factories';
+import { createBooking, createHostWithMeetingType, createUser } from '../support/factories';
+import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 test('clients are ordered by name, ignoring case and accents', async () => {
@@ -11,20 +12,20 @@ test('clients are ordered by name, ignoring case and accents', async () => {
   expect(await listClientNames(user)).toEqual(['Anna', 'anna Berg', 'Émile', 'Eva', 'Zoe']);
 });
 
-test('the cursor continues after 500 clients, also between identical ones', async () => {
+test('the cursor continues after 250 clients, also between identical ones', async () => {
   const server = await createTestServer();
   const user = await createUser(server);
   await createClient(user);
   const storedClient = await server.collections.clients.findOne();
   await server.collections.clients.insertMany(
-    Array.from({ length: 501 }, (_, index) => ({ ...storedClient, _id: `copy-${index}` })),
+    Array.from({ length: 251 }, (_, index) => ({ ...storedClient, _id: `copy-${index}` })),
   );
   const firstPage = await user.call(endpoints.listClients);
 
   const secondPage = await user.call(endpoints.listClients, { query: { cursor: firstPage.nextCursor } });
 
-  expect([firstPage.items.length, secondPage.items.length, secondPage.nextCursor]).toEqual([500, 2, null]);
-  expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(502);
+  expect([firstPage.items.length, secondPage.items.length, secondPage.nextCursor]).toEqual([250, 2, null]);
+  expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(252);
 });
 
 test('a malformed cursor is refused', async () => {
@@ -52,10 +53,7 @@ test.each([
 });
 
 test('an admin sees the organization’s clients, a member their own, and nobody a teammate’s personal ones', async () => {
-  const server = await createTestServer();
-  const owner = await createUser(server);
-  const member = await createUser(server, { displayName: 'Rina Shah' });
-  await insertOrganization(server, owner, { members: [member] });
+  const { owner, member } = await createTeam(await createTestServer());
   await createClient(owner, { name: 'Of the owner' });
   await createClient(member, { name: 'Of the member' });
   await createClient(member, { name: 'Personal', scope: 'personal' });

@@ -6,7 +6,6 @@ import {
   createHostWithMeetingType,
   createMeetingType,
   createUser,
-  insertOrganization,
   listSlotTimes,
 } from '../support/factories';
 import {
@@ -16,17 +15,10 @@ import {
   getGlobalSchedule,
   updateGlobalSchedule,
 } from '../support/schedule-factories';
+import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 const CLOSED_TUESDAY = { date: '2027-02-09', closed: true, ranges: [] };
-
-async function createTeam() {
-  const server = await createTestServer();
-  const owner = await createUser(server);
-  const member = await createUser(server, { displayName: 'Rina Shah' });
-  await insertOrganization(server, owner, { members: [member] });
-  return { owner, member };
-}
 
 describe('hours', () => {
   test('closing Friday in the global schedule closes it for every type that uses it', async () => {
@@ -147,7 +139,7 @@ describe('deleting', () => {
   });
 
   test('a schedule is kept while a type uses it, also a type that the caller cannot see', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(await createTestServer());
     const { id } = await createSchedule(member);
     await createMeetingType(owner, { scheduleId: id });
 
@@ -168,7 +160,7 @@ describe('deleting', () => {
 
 describe('in an organization', () => {
   test('an admin lists a teammate’s organization schedules, and neither the global nor a personal one', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(await createTestServer());
     await createSchedule(member, { name: 'Shared' });
     await createSchedule(member, { name: 'Private', scope: 'personal' });
 
@@ -178,7 +170,7 @@ describe('in an organization', () => {
   });
 
   test('an admin cannot edit a teammate’s global schedule', async () => {
-    const { owner, member } = await createTeam();
+    const { owner, member } = await createTeam(await createTestServer());
     const { id } = await getGlobalSchedule(member);
 
     const { status } = await owner.send(endpoints.updateSchedule, { params: { id }, body: buildScheduleInput() });
@@ -187,7 +179,7 @@ describe('in an organization', () => {
   });
 
   test('the global schedule keeps its name and stays personal', async () => {
-    const { member } = await createTeam();
+    const { member } = await createTeam(await createTestServer());
 
     const schedule = await updateGlobalSchedule(member, { name: 'Shared', scope: 'organization' });
 
@@ -195,7 +187,7 @@ describe('in an organization', () => {
   });
 
   test('an unused personal schedule moves into the organization', async () => {
-    const { member } = await createTeam();
+    const { member } = await createTeam(await createTestServer());
     const { id } = await createSchedule(member, { scope: 'personal' });
     const request = { params: { id }, body: buildScheduleInput({ scope: 'organization' }) };
 
@@ -205,7 +197,7 @@ describe('in an organization', () => {
   });
 
   test('a schedule stays personal while a personal type uses it', async () => {
-    const { member } = await createTeam();
+    const { member } = await createTeam(await createTestServer());
     const { id } = await createSchedule(member, { scope: 'personal' });
     await createMeetingType(member, { scope: 'personal', scheduleId: id });
     const request = { params: { id }, body: buildScheduleInput({ scope: 'organization' }) };

@@ -1,13 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { describe, expect, test } from 'vitest';
-import {
-  createBooking,
-  createHostWithMeetingType,
-  createMeetingType,
-  createUser,
-  insertOrganization,
-} from '../support/factories';
+import { createBooking, createHostWithMeetingType, createMeetingType, createUser } from '../support/factories';
 import { updateGlobalSchedule } from '../support/schedule-factories';
+import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 const QUERY = { date: '2027-02-09', timeZone: 'Europe/London' };
@@ -73,9 +68,7 @@ test('a group’s time is free while it has seats, and a booking once full', asy
 describe('a team type', () => {
   async function createTeamType(hostMode = 'collective') {
     const server = await createTestServer();
-    const owner = await createUser(server);
-    const member = await createUser(server, { displayName: 'Rina Shah' });
-    await insertOrganization(server, owner, { members: [member] });
+    const { owner, member } = await createTeam(server);
     const meetingType = await createMeetingType(owner, { hostMode, hostIds: [owner.id, member.id] });
     return { server, owner, member, meetingType };
   }

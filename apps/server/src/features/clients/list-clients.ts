@@ -7,7 +7,8 @@ import type { ClientDocument } from './collections';
 import { loadBookingStatistics } from './load-booking-statistics';
 import { presentClientSummary, type ListedClient } from './present-clients';
 
-const PAGE_SIZE = 500;
+/** The booking statistics of a page dominate the response time. */
+const PAGE_SIZE = 250;
 
 /** A cursor is the base64url of `<id> <searchText>` of the last client on the previous page. */
 function encodeCursor({ _id, searchText }: ListedClient): string {
