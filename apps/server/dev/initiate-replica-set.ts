@@ -7,7 +7,7 @@ const START_COMMAND = 'mkdir -p .mongodb && mongod --replSet rs0 --dbpath .mongo
 const ALREADY_INITIALIZED_CODE = 23;
 const ELECTION_TIMEOUT_MS = 20_000;
 
-export class DatabaseSetupError extends Error {}
+class DatabaseSetupError extends Error {}
 
 async function initiateAndAwaitPrimary(client: MongoClient, host: string): Promise<void> {
   const admin = client.db('admin');
@@ -43,4 +43,13 @@ export async function initiateReplicaSet(mongodbUrl: string): Promise<void> {
   } finally {
     await client.close();
   }
+}
+
+/** For a dev entry point: prints a setup problem with the command that fixes it, and ends the process. */
+export async function initiateReplicaSetOrExit(mongodbUrl: string): Promise<void> {
+  await initiateReplicaSet(mongodbUrl).catch((error: unknown) => {
+    if (!(error instanceof DatabaseSetupError)) throw error;
+    console.error(`\n${error.message}\n`);
+    process.exit(1);
+  });
 }

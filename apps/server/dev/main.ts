@@ -4,14 +4,10 @@ import { runServer } from '../src/run-server';
 import { createDevApp } from './create-dev-app';
 import { DEMO_EMAIL, DEMO_PASSWORD, seedDemoData } from './demo-data/seed-demo-data';
 import { createDevConfig, createDevDependencies } from './dev-dependencies';
-import { DatabaseSetupError, initiateReplicaSet } from './initiate-replica-set';
+import { initiateReplicaSetOrExit } from './initiate-replica-set';
 
 const config = createDevConfig(process.env);
-await initiateReplicaSet(config.mongodbUrl).catch((error: unknown) => {
-  if (!(error instanceof DatabaseSetupError)) throw error;
-  console.error(`\n${error.message}\n`);
-  process.exit(1);
-});
+await initiateReplicaSetOrExit(config.mongodbUrl);
 
 const dependencies = createDevDependencies(config);
 const context = createContext({ ...dependencies, database: await connectDatabase(config.mongodbUrl) });

@@ -1,7 +1,9 @@
-import { endpoints } from '@repo/contracts';
 import { createSession } from '../../src/features/auth/sessions';
 import { createUser as insertUser } from '../../src/features/auth/sign-up';
 import { createApiClient } from './api-client';
+import { createMeetingType } from './api-factories';
+
+export * from './api-factories';
 
 /** Returns the user with `send` and `call` for requests as that user. The access token outlives any clock change. */
 export async function createUser(server, { displayName = 'Sofia Lind', timeZone = 'Europe/London', email } = {}) {
@@ -22,12 +24,6 @@ export async function setDailyHours(server, user, dailyHours) {
   await server.collections.schedules.updateOne({ ownerId: user.id, isGlobal: true }, { $set: { weekly } });
 }
 
-export function createMeetingType(host, settings = {}) {
-  return host.call(endpoints.createMeetingType, {
-    body: { name: 'Consultation', durationMin: 60, horizonDays: 365, ...settings },
-  });
-}
-
 export async function createHostWithMeetingType(
   server,
   { dailyHours = '09:00-17:00', displayName, timeZone, ...settings } = {},
@@ -35,37 +31,6 @@ export async function createHostWithMeetingType(
   const host = await createUser(server, { displayName, timeZone });
   await setDailyHours(server, host, dailyHours);
   return { host, meetingType: await createMeetingType(host, settings) };
-}
-
-/** Returns the `params` and `query` that address `meetingType` on public endpoints. */
-export function buildPublicRequest(meetingType) {
-  const { pathname, searchParams } = new URL(meetingType.url);
-  const [, handle, slug] = pathname.split('/');
-  return { params: { handle, slug }, query: Object.fromEntries(searchParams) };
-}
-
-function buildBookingRequest(meetingType, start, { headers, ...invitee } = {}) {
-  const body = { start, name: 'Mei Tanaka', email: 'mei@example.com', timeZone: 'Europe/London', ...invitee };
-  return { ...buildPublicRequest(meetingType), body, headers };
-}
-
-/** Books as an invitee and resolves to `{ status, body }`. */
-export function submitBooking(server, meetingType, start, invitee) {
-  return server.send(endpoints.createPublicBooking, buildBookingRequest(meetingType, start, invitee));
-}
-
-export function createBooking(server, meetingType, start, invitee) {
-  return server.call(endpoints.createPublicBooking, buildBookingRequest(meetingType, start, invitee));
-}
-
-/** Lists the public slots of one UTC date as 'HH:mm' in UTC. */
-export async function listSlotTimes(server, meetingType, date = '2027-02-09') {
-  const { params, query } = buildPublicRequest(meetingType);
-  const { slots } = await server.call(endpoints.listPublicSlots, {
-    params,
-    query: { ...query, from: `${date}T00:00:00Z`, to: `${date}T23:59:59Z` },
-  });
-  return slots.map(({ start }) => start.slice(11, 16));
 }
 
 /** Writes an organization directly, with `owner` and the other users in their roles, and returns its id. */

@@ -1,0 +1,19 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { DeviceServices } from '../device/device-services';
+import { startOfflineCache } from './offline-cache';
+import { createQueryClient } from './query-client';
+import { createRequestSender, type SendApiRequest } from './send-api-request';
+import { loadSessionStore, type SessionStore } from './session-store';
+
+export interface Api {
+  sessionStore: SessionStore;
+  queryClient: QueryClient;
+  sendApiRequest: SendApiRequest;
+}
+
+export async function createApi(deviceServices: DeviceServices): Promise<Api> {
+  const sessionStore = await loadSessionStore(deviceServices);
+  const queryClient = createQueryClient(deviceServices);
+  await startOfflineCache(deviceServices, sessionStore, queryClient);
+  return { sessionStore, queryClient, sendApiRequest: createRequestSender(deviceServices, sessionStore) };
+}

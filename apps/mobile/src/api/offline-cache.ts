@@ -1,0 +1,50 @@
+import { DAY_MS } from '@repo/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import type { DeviceServices } from '../device/device-services';
+import { createChunkedStorage, removeChunks } from './chunked-storage';
+import { serializeCache } from './serialize-cache';
+import type { SessionStore } from './session-store';
+
+const MAX_AGE_MS = 30 * DAY_MS;
+
+/** Increase it when a persisted response changes shape: older caches are then discarded. */
+const CACHE_VERSION = '1';
+
+/** Restores the current session's cache, then keeps it saved. A sign-out removes it from memory and from storage. */
+export async function startOfflineCache(
+  { cacheStorage, reportError }: DeviceServices,
+  sessionStore: SessionStore,
+  queryClient: QueryClient,
+): Promise<void> {
+  let stopSaving: (() => void) | undefined;
+
+  async function openSessionCache(): Promise<void> {
+    const sessionId = sessionStore.getSession()?.id;
+    if (!sessionId) return removeChunks(cacheStorage);
+    const isSessionCurrent = (): boolean => sessionStore.getSession()?.id === sessionId;
+    const storage = createChunkedStorage(cacheStorage, isSessionCurrent);
+    const options = {
+      queryClient,
+      persister: createAsyncStoragePersister({ storage, key: sessionId, serialize: serializeCache }),
+      buster: CACHE_VERSION,
+    };
+    await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(reportError);
+    if (!isSessionCurrent()) return;
+    stopSaving = persistQueryClientSubscribe({
+      ...options,
+      // A query whose latest refetch failed still has data worth keeping.
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
+      },
+    });
+  }
+
+  sessionStore.subscribe(() => {
+    stopSaving?.();
+    queryClient.getQueryCache().clear();
+    openSessionCache().catch(reportError);
+  });
+  await openSessionCache().catch(reportError);
+}

@@ -1,0 +1,1 @@
+export { MeetingTypesScreen as default } from '../../../features/meeting-types/meeting-types-screen';

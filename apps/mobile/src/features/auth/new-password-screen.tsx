@@ -1,0 +1,41 @@
+import { endpoints, LIMITS } from '@repo/contracts';
+import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../api/request-error';
+import { Button } from '../../ui/button';
+import { FormTextField } from '../../ui/form-fields';
+import { useSchemaForm } from '../../ui/use-schema-form';
+import { AuthScreen } from './auth-screen';
+import { ExpiredLink } from './expired-link';
+import { useSignInMutation } from './queries';
+
+export function NewPasswordScreen({ verificationToken }: { verificationToken: string }): ReactNode {
+  const resetPassword = useSignInMutation(endpoints.resetPassword);
+  const form = useSchemaForm({
+    schema: endpoints.resetPassword.body,
+    defaultValues: { verificationToken, password: '' },
+    onSubmit: (body) => resetPassword.mutateAsync({ body }),
+  });
+
+  if (hasErrorCode(resetPassword.error, 'link_expired')) return <ExpiredLink />;
+  return (
+    <AuthScreen
+      title="Choose a password"
+      subtitle="This signs you out on your other phones."
+      error={resetPassword.error}
+    >
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={`At least ${LIMITS.minPasswordLength} characters.`}
+        autoFocus
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <Button label="Save and sign in" isLoading={form.formState.isSubmitting} onPress={form.submit} />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { Tabs } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Link2 from 'lucide-react-native/icons/link';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: 'index', title: 'Agenda', icon: CalendarDays },
+  { name: 'meeting-types', title: 'Meeting types', icon: Link2 },
+  { name: 'availability', title: 'Availability', icon: Clock },
+  { name: 'clients', title: 'Clients', icon: Users },
+  { name: 'settings', title: 'Settings', icon: Settings },
+];
+
+function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): ReactNode {
+  return (
+    // Wider than its tab, so that "Meeting types" fits on a 320-point screen.
+    <Text
+      weight={isFocused ? 'semibold' : 'medium'}
+      color={isFocused ? 'accent' : 'textMuted'}
+      isCentered
+      allowFontScaling={false}
+      style={{ width: 84, fontSize: 11, lineHeight: 14 }}
+    >
+      {title}
+    </Text>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.surface },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? 'accent' : 'textMuted'} />,
+            tabBarLabel: ({ focused }) => <TabLabel title={title} isFocused={focused} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

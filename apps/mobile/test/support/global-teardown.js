@@ -1,0 +1,3 @@
+module.exports = function stopApiServer() {
+  globalThis.apiServerProcess.kill();
+};
