@@ -1,4 +1,4 @@
-import englishCountryNames from 'i18n-iso-countries/langs/en.json';
+import englishCountryNames from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import moment from 'moment-timezone';
 import { getUtcOffsetMin } from './time-zones';
 
