@@ -81,6 +81,23 @@ describe('time zones', () => {
     );
     expect(parseText(icsText).intervals[0].split('/')[0]).toBe(expectedStart);
   });
+
+  test.each([
+    ['20270328T023000', '03-28T01:30'],
+    ['20270328T030000', '03-28T01:00'],
+    ['20271031T023000', '10-31T00:30'],
+    ['20271031T030000', '10-31T02:00'],
+  ])('%s at a DST change of a VTIMEZONE is %s', (time, expectedStart) => {
+    const icsText = `BEGIN:VCALENDAR
+BEGIN:VTIMEZONE\nTZID:Office
+BEGIN:DAYLIGHT\nDTSTART:20270328T020000\nTZOFFSETFROM:+0100\nTZOFFSETTO:+0200\nEND:DAYLIGHT
+BEGIN:STANDARD\nDTSTART:20261025T030000\nRRULE:FREQ=YEARLY;BYDAY=-1SU;BYMONTH=10
+TZOFFSETFROM:+0200\nTZOFFSETTO:+0100\nEND:STANDARD
+END:VTIMEZONE
+BEGIN:VEVENT\nDTSTART;TZID=Office:${time}\nDURATION:PT1H\nEND:VEVENT
+END:VCALENDAR`;
+    expect(parseText(icsText).intervals[0].split('/')[0]).toBe(expectedStart);
+  });
 });
 
 describe('recurrence', () => {

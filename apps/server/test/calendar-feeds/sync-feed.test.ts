@@ -96,6 +96,16 @@ describe('failures', () => {
     expect(await syncNow()).toMatchObject({ errorCode: 'timeout', busyBlockCount: 1 });
   });
 
+  test('a feed with more than 50,000 busy blocks is too large', async () => {
+    const { feed } = await createHostWithFeed(
+      buildCalendar(
+        [0, 1, 2, 3, 4, 5].map((tens) => [`DTSTART:20270201T00${tens}000Z`, 'DURATION:PT1M', 'RRULE:FREQ=HOURLY']),
+      ),
+    );
+
+    expect(feed).toMatchObject({ errorCode: 'too_large', busyBlockCount: 0 });
+  });
+
   test('a feed is stale one day after its first failure', async () => {
     const { server, setFeedText, syncNow } = await createHostWithFeed();
     setFeedText(LOGIN_PAGE);

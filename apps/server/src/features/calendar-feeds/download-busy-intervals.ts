@@ -13,7 +13,8 @@ export interface FeedDownload extends BusyIntervals {
 }
 
 const PARSE_TIMEOUT_MS = 20 * SECOND_MS;
-const MAX_BUSY_BLOCK_COUNT = 100_000;
+/** Keeps a full replacement well inside MongoDB's transaction lifetime of 60 s. */
+const MAX_BUSY_BLOCK_COUNT = 50_000;
 /** A feed is downloaded at least this often, so that its blocks move forward with the booking horizon. */
 const MAX_DOWNLOAD_AGE_MS = DAY_MS;
 /** A block that has just ended can still overlap the buffer before a slot. */

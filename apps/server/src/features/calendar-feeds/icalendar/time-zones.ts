@@ -1,4 +1,4 @@
-import { convertToInstant, findTimeZone, SECOND_MS } from '@repo/time';
+import { convertToInstant, findTimeZone, HOUR_MS, SECOND_MS } from '@repo/time';
 import ICAL from 'ical.js';
 import { findProperty, type Component } from './read-components';
 import { findZoneByDisplayName, findZoneByPath, findZoneByWindowsName } from './time-zone-names';
@@ -34,8 +34,11 @@ function serializeComponent({ name, properties, children }: Component): string {
 function createDefinedZone(definition: Component): Zone {
   const timezone = new ICAL.Timezone(ICAL.Component.fromString(serializeComponent(definition)));
   return {
-    convertToInstant: (wallTime) =>
-      wallTime - timezone.utcOffset(ICAL.Time.fromJSDate(new Date(wallTime), true)) * SECOND_MS,
+    convertToInstant(wallTime) {
+      // ical.js applies the new offset inside a DST gap or overlap. RFC 5545 requires the old one, of an hour earlier.
+      const offsetSec = timezone.utcOffset(ICAL.Time.fromJSDate(new Date(wallTime - HOUR_MS), true));
+      return wallTime - offsetSec * SECOND_MS;
+    },
   };
 }
 
