@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@repo/time';
 import type { Filter } from 'mongodb';
 import type { UserContext } from '../../context';
 import { buildHostVisibilityFilter } from '../../permissions';
+import { buildSearchFilter } from './build-search-filter';
 import { ACTIVE_STATUS_FILTER, type BookingDocument } from './collections';
 import { presentBookings } from './present-bookings';
-import { splitSearchWords } from './search-prefixes';
 
 const PAGE_SIZE = 50;
 
@@ -31,13 +31,6 @@ function buildCursorFilter(cursor: string, isAscending: boolean): Filter<Booking
     : { start: { $lte: start }, $nor: [{ start, _id: { $gte: id } }] };
 }
 
-function buildSearchFilter(search: string): Filter<BookingDocument> {
-  if (!search) return {};
-  // A search without a letter or digit matches nothing.
-  const words = splitSearchWords(search);
-  return { searchPrefixes: words.length > 0 ? { $all: words } : search };
-}
-
 export async function listBookings(
   context: UserContext,
   { filter, cursor, search, hostId, clientId }: BookingListQuery,
@@ -47,7 +40,7 @@ export async function listBookings(
   const conditions = [
     clientId ? { 'participants.clientId': clientId } : buildStatusFilter(filter, context.clock.getNow()),
     buildCursorFilter(cursor, isAscending),
-    buildSearchFilter(search),
+    await buildSearchFilter(context, search),
     hostId ? { hostIds: hostId } : {},
   ];
   // With the conditions inside each $or branch, MongoDB merges sorted index scans instead of sorting in memory.

@@ -15,14 +15,14 @@ function getNoticeText({ kind, recipient, invitee }: BookingNotice): NoticeText 
       ? { subjectPrefix: 'Confirmed', heading: 'You’re booked' }
       : { subjectPrefix: 'New booking', heading: 'You have a new booking' },
     invited: { subjectPrefix: 'Invitation', heading: 'You’re invited' },
-    rescheduled: { subjectPrefix: 'Rescheduled', heading: 'Your meeting has a new time' },
-    updated: { subjectPrefix: 'Updated', heading: 'Your meeting’s details changed' },
-    reminder: { subjectPrefix: 'Reminder', heading: 'Your meeting is coming up' },
-    cancelled: { subjectPrefix: 'Cancelled', heading: 'Your booking is cancelled' },
+    rescheduled: { subjectPrefix: 'Rescheduled', heading: 'Your meeting has moved' },
+    updated: { subjectPrefix: 'Updated', heading: 'The details changed' },
+    reminder: { subjectPrefix: 'Reminder', heading: 'See you soon' },
+    cancelled: { subjectPrefix: 'Cancelled', heading: 'Booking cancelled' },
     removed: { subjectPrefix: 'Cancelled', heading: 'You’re no longer in this meeting' },
-    declined: { subjectPrefix: 'Declined', heading: 'You declined this meeting' },
+    declined: { subjectPrefix: 'Declined', heading: 'You declined' },
     participant_joined: { subjectPrefix: `${name} joined`, heading: `${name} is coming` },
-    participant_left: { subjectPrefix: `${name} cancelled`, heading: `${name} is no longer coming` },
+    participant_left: { subjectPrefix: `${name} cancelled`, heading: `${name} cancelled` },
     participant_declined: { subjectPrefix: `${name} declined`, heading: `${name} can’t make it` },
   };
   return texts[kind];

@@ -1,47 +1,36 @@
 import { formatLocation, isHttpUrl } from '@repo/contracts';
+import { raw } from 'hono/html';
 import type { PropsWithChildren } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { Icon, type IconName } from '../../../pages/icon';
-import { Layout } from '../../../pages/layout';
+import { MessagePage } from '../../../pages/message-page';
 import { Fact, LOCATION_ICONS, TimeFacts } from '../../meeting-types/meeting-summary';
 import { isAttending } from './load-attendance';
 import type { ManageView } from './manage-view';
 
 const MANAGE_STYLES = `
+.message h1, .message p { text-wrap: balance }
 .receipt a { color: var(--accent); text-decoration: underline; text-underline-offset: 3px }
 .receipt.inactive .fact strong { color: var(--textMuted); text-decoration: line-through }
 .reason { white-space: pre-line }
 .actions { display: grid; gap: 8px; width: 100%; margin-top: 8px; text-align: left }
 .actions .field { margin-bottom: 8px }
-.actions .text-button { justify-content: center }
 .hint { margin-top: 8px; text-align: center }
 `;
 
-export interface CardHeader {
-  icon: IconName;
-  tone: 'accent' | 'warning' | 'neutral';
-  title: string;
-  message: string;
-}
+export type CardHeader = Pick<Parameters<typeof MessagePage>[0], 'icon' | 'tone' | 'title' | 'message'>;
 
-export function ManageCard({ icon, tone, title, message, children }: PropsWithChildren<CardHeader>): JSX.Element {
+export function ManageCard({ children, ...header }: PropsWithChildren<CardHeader>): JSX.Element {
   return (
-    <Layout title={title} styles={MANAGE_STYLES}>
-      <div class="message">
-        <span class={`emblem ${tone}`}>
-          <Icon name={icon} />
-        </span>
-        <h1>{title}</h1>
-        <p class="muted">{message}</p>
-        {children}
-      </div>
-    </Layout>
+    <MessagePage {...header}>
+      <style>{raw(MANAGE_STYLES)}</style>
+      {children}
+    </MessagePage>
   );
 }
 
 interface MeetingReceiptProps {
   view: ManageView;
-  /** Shows the meeting at this start instead of its own. */
+  /** Shows the meeting at this time instead of its own. */
   interval?: { start: Date; end: Date };
 }
 

@@ -1,3 +1,4 @@
+import { getLocalDate } from '@repo/time';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { Icon } from '../../../pages/icon';
 import { Fact } from '../../meeting-types/meeting-summary';
@@ -10,7 +11,7 @@ const HEADERS: Record<AttendanceState, CardHeader> = {
     icon: 'check',
     tone: 'accent',
     title: 'You’re booked',
-    message: 'Plans changed? You can change your booking here.',
+    message: 'Need to make a change? Do it here.',
   },
   invited: {
     icon: 'calendarPlus',
@@ -61,21 +62,24 @@ function AnswerActions({ visitor, path, state }: ManageView): JSX.Element {
   );
 }
 
-function BookingActions({ visitor, path, rescheduleRules }: ManageView): JSX.Element {
+function BookingActions({ booking, visitor, path, rescheduleRules }: ManageView): JSX.Element {
+  const date = getLocalDate(booking.start.getTime(), visitor.timeZone);
   return (
     <div class="actions">
       <a class="button" href={`${path}/invite.ics`}>
         <Icon name="calendarPlus" /> Add to calendar
       </a>
       {rescheduleRules && (
-        <a class="button secondary" href={visitor.buildUrl(`${path}/reschedule`)}>
+        <a class="button secondary" href={visitor.buildUrl(`${path}/reschedule`, { date })}>
           <Icon name="calendarClock" /> Reschedule
         </a>
       )}
       <a class="button danger" href={visitor.buildUrl(`${path}/cancel`)}>
         <Icon name="calendarX" /> Cancel booking
       </a>
-      {!rescheduleRules && <p class="muted small hint">Need another time? Reply to your email to ask your host.</p>}
+      {!rescheduleRules && (
+        <p class="muted small hint">Need another time? Reply to your confirmation email to ask your host.</p>
+      )}
     </div>
   );
 }
