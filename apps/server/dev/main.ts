@@ -1,22 +1,15 @@
-import { createContext } from '../src/context';
-import { connectDatabase } from '../src/database/connect-database';
-import { runServer } from '../src/run-server';
-import { createDevApp } from './create-dev-app';
-import { DEMO_EMAIL, DEMO_PASSWORD, seedDemoData } from './demo-data/seed-demo-data';
-import { createDevConfig, createDevDependencies } from './dev-dependencies';
-import { initiateReplicaSetOrExit } from './initiate-replica-set';
+import { DEMO_PASSWORD } from './demo-data/demo-api';
+import { createDevConfig } from './dev-dependencies';
+import { runDevServer } from './run-dev-server';
+import { SAMPLE_FEED_URLS } from './sample-feeds';
 
 const config = createDevConfig(process.env);
-await initiateReplicaSetOrExit(config.mongodbUrl);
-
-const dependencies = createDevDependencies(config);
-const context = createContext({ ...dependencies, database: await connectDatabase(config.mongodbUrl) });
-await seedDemoData(context);
-await runServer(createDevApp(context, dependencies), context);
+await runDevServer(config, { hasDemoData: true });
 
 console.log(`
   API            ${config.publicUrl}/api/v1/openapi.json
   Booking page   ${config.publicUrl}/sofia
   Inbox          http://localhost:${config.port}/dev/inbox
-  Demo sign-in   ${DEMO_EMAIL} / ${DEMO_PASSWORD}
+  Sample feed    ${SAMPLE_FEED_URLS.work}
+  Demo sign-in   sofia@example.com / ${DEMO_PASSWORD} (owner; also jonas@, an admin, and rina@, a member)
 `);

@@ -24,7 +24,7 @@ module.exports = async function startApiServer({ rootDir }) {
     },
   );
   await new Promise((resolveStart, rejectStart) => {
-    serverProcess.stdout.on('data', (output) => String(output).includes('Demo sign-in') && resolveStart());
+    serverProcess.stdout.on('data', (output) => String(output).includes('server is listening') && resolveStart());
     serverProcess.on('exit', (exitCode) => rejectStart(new Error(`API server exited with exitCode=${exitCode}`)));
   });
   globalThis.apiServerProcess = serverProcess;

@@ -1,10 +1,14 @@
-// Runs the dev server on an emptied test database, for screen and browser tests. The argument names the database.
+// Runs the dev server on an emptied test database. The argument, `screens` or `browser`, names the test suite.
+import { createDevConfig } from '../../dev/dev-dependencies';
+import { runDevServer } from '../../dev/run-dev-server';
 import { DEFAULT_RATE_LIMITS } from '../../src/http/rate-limits';
 import { buildTestDatabaseUrl, prepareEmptyDatabase } from './test-database';
 
-process.env.MONGODB_URL = buildTestDatabaseUrl(process.argv[2]);
+const suiteName = process.argv[2];
 // All tests share one IP address and a few invitee addresses.
-for (const name of Object.keys(DEFAULT_RATE_LIMITS)) process.env[`RATE_LIMIT_${name}`] = '100000';
+const rateLimits = Object.fromEntries(Object.keys(DEFAULT_RATE_LIMITS).map((name) => [`RATE_LIMIT_${name}`, '100000']));
+const config = createDevConfig({ ...rateLimits, PORT: process.env.PORT, MONGODB_URL: buildTestDatabaseUrl(suiteName) });
 
-await prepareEmptyDatabase(process.env.MONGODB_URL);
-await import('../../dev/main');
+await prepareEmptyDatabase(config.mongodbUrl);
+await runDevServer(config, { hasDemoData: suiteName === 'browser' });
+console.log('server is listening');
