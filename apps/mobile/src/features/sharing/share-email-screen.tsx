@@ -1,0 +1,94 @@
+import { LIMITS, type MeetingType, type ShareSelection } from '@repo/contracts';
+import { formatCount, getTimeZoneCity } from '@repo/time';
+import type { ReactNode } from 'react';
+import { useDeviceServices } from '../../device/device-services';
+import { useTimeFormatter } from '../../device/use-time-formatter';
+import { ColorBar } from '../../ui/avatar';
+import { Card, Section } from '../../ui/card';
+import { FormTextField } from '../../ui/form-fields';
+import { FormScreen } from '../../ui/form-screen';
+import { ListRow } from '../../ui/list-row';
+import { EMAIL_INPUT_PROPS } from '../../ui/text-field';
+import { showToast } from '../../ui/toast';
+import { useSchemaForm } from '../../ui/use-schema-form';
+import { useCurrentUser } from '../auth/current-user';
+import { useMeetingTypesQuery } from '../meeting-types/queries';
+import { ClientRecipients } from './client-recipients';
+import { formatDateRange } from './date-range-row';
+import { useSendShareEmailMutation } from './queries';
+import { createShareEmailFormSchema } from './share-email-form';
+
+function SelectionSummary({
+  meetingType,
+  selection,
+}: {
+  meetingType: MeetingType;
+  selection: ShareSelection;
+}): ReactNode {
+  const formatter = useTimeFormatter();
+  const { rangeStart: startDate, rangeEnd: endDate, timeZone } = selection;
+  const dates = startDate && endDate ? formatDateRange({ startDate, endDate }, formatter) : 'Times to vote on';
+  return (
+    <Card>
+      <ListRow
+        leading={<ColorBar color={meetingType.color} />}
+        title={meetingType.name}
+        subtitle={`${dates} · ${getTimeZoneCity(timeZone)} time`}
+        isEmphasized
+      />
+    </Card>
+  );
+}
+
+export function ShareEmailScreen({
+  meetingTypeId,
+  selection,
+}: {
+  meetingTypeId: string;
+  selection: ShareSelection;
+}): ReactNode {
+  const { uses24HourClock } = useDeviceServices().getLocale();
+  const { email: senderEmail } = useCurrentUser();
+  const meetingType = useMeetingTypesQuery().data?.items.find(({ id }) => id === meetingTypeId);
+  const sendShareEmail = useSendShareEmailMutation();
+  const form = useSchemaForm({
+    schema: createShareEmailFormSchema({ ...selection, uses24HourClock }),
+    defaultValues: { emails: '', clientIds: [], message: '' },
+    async onSubmit(body) {
+      const { recipientCount } = await sendShareEmail.mutateAsync({ params: { id: meetingTypeId }, body });
+      showToast({ title: `Sent to ${formatCount(recipientCount, 'person', 'people')}` });
+    },
+  });
+
+  return (
+    <FormScreen title="Email slots" submitLabel="Send" form={form}>
+      {meetingType && <SelectionSummary meetingType={meetingType} selection={selection} />}
+      <Section title="To" footer={`Up to ${LIMITS.shareRecipientCount} people. Each gets their own email.`}>
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="emails"
+            variant="row"
+            label="Email addresses"
+            placeholder="Type or paste, separated by spaces or commas"
+            multiline
+            {...EMAIL_INPUT_PROPS}
+          />
+        </Card>
+        <ClientRecipients control={form.control} />
+      </Section>
+      <Section title="Above the times" footer={`Replies go to ${senderEmail}.`}>
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="message"
+            variant="row"
+            label="Message"
+            placeholder="Optional"
+            multiline
+          />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+}
