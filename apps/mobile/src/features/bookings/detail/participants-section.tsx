@@ -1,37 +1,48 @@
-import type { Booking, Participant } from '@repo/contracts';
-import type { ReactNode } from 'react';
-import { useTimeFormatter } from '../../../device/use-time-formatter';
-import { Avatar } from '../../../ui/avatar';
+import { countTakenSeats, type Booking } from '@repo/contracts';
+import { useState, type ReactNode } from 'react';
 import { Card, Section } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
-import { useViewerTimeFormatter } from '../../auth/current-user';
-import { findForeignCity } from '../booking-labels';
+import { CollapsedParticipantRow, ExpandedParticipantRow } from './participant-row';
 
-function ParticipantRow({ booking, participant }: { booking: Booking; participant: Participant }): ReactNode {
-  const viewer = useViewerTimeFormatter();
-  const { formatDay, formatTimeRange } = useTimeFormatter(participant.timeZone);
-  const start = Date.parse(booking.start);
-  const foreignCity = findForeignCity(start, participant.timeZone, viewer.timeZone);
-  const weekdayPrefix = formatDay(start) === viewer.formatDay(start) ? '' : `${formatDay(start, 'shortWeekday')} `;
-  const localTime =
-    foreignCity && `${weekdayPrefix}${formatTimeRange(start, Date.parse(booking.end))} in ${foreignCity}`;
-  return (
-    <ListRow
-      isEmphasized
-      leading={<Avatar name={participant.name} />}
-      title={participant.name}
-      subtitle={localTime ?? participant.email ?? undefined}
-    />
-  );
-}
+const COLLAPSED_ROW_COUNT = 5;
 
-export function ParticipantsSection({ booking }: { booking: Booking }): ReactNode {
+/** One participant at a time is expanded, at first the first one. */
+export function ParticipantsSection({ booking, canRemove }: { booking: Booking; canRemove: boolean }): ReactNode {
+  const { kind, participants, maxParticipants } = booking;
+  const [selectedId, setSelectedId] = useState<string>();
+  const [showsAll, setShowsAll] = useState(false);
+  const expandedParticipant = participants.find(({ id }) => id === selectedId) ?? participants[0];
+  const visibleParticipants = showsAll ? participants : participants.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Section title="Participants">
+    <Section
+      title="Participants"
+      trailing={kind === 'group' ? `${countTakenSeats(participants)} of ${maxParticipants} seats` : undefined}
+    >
       <Card>
-        {booking.participants.map((participant) => (
-          <ParticipantRow key={participant.id} booking={booking} participant={participant} />
-        ))}
+        {visibleParticipants.map((participant) =>
+          participant === expandedParticipant ? (
+            <ExpandedParticipantRow
+              key={participant.id}
+              booking={booking}
+              participant={participant}
+              canRemove={canRemove}
+            />
+          ) : (
+            <CollapsedParticipantRow
+              key={participant.id}
+              booking={booking}
+              participant={participant}
+              onExpand={() => setSelectedId(participant.id)}
+            />
+          ),
+        )}
+        {participants.length > COLLAPSED_ROW_COUNT && (
+          <ListRow
+            title={showsAll ? 'Show fewer' : `Show all ${participants.length}`}
+            color="accent"
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
       </Card>
     </Section>
   );

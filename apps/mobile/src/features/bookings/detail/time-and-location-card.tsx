@@ -7,7 +7,13 @@ import { ListRow } from '../../../ui/list-row';
 import { useViewerTimeFormatter } from '../../auth/current-user';
 import { LOCATION_ICONS, LocationAction } from '../location-action';
 
-export function TimeAndLocationCard({ booking: { start, end, location } }: { booking: Booking }): ReactNode {
+export function TimeAndLocationCard({
+  booking: { start, end, location },
+  isUpcoming,
+}: {
+  booking: Booking;
+  isUpcoming: boolean;
+}): ReactNode {
   const { timeZone, formatDay, formatTimeRange } = useViewerTimeFormatter();
   return (
     <Card>
@@ -22,7 +28,7 @@ export function TimeAndLocationCard({ booking: { start, end, location } }: { boo
         icon={LOCATION_ICONS[location.kind]}
         title={LOCATION_KIND_LABELS[location.kind]}
         subtitle={location.value.replace(/^https:\/\//, '')}
-        trailing={<LocationAction location={location} />}
+        trailing={isUpcoming && <LocationAction location={location} />}
       />
     </Card>
   );

@@ -1,0 +1,19 @@
+import { countTakenSeats, isAdminRole, LIMITS, type Booking, type User } from '@repo/contracts';
+
+export type BookingAction =
+  'edit' | 'reschedule' | 'cancel' | 'addParticipant' | 'removeParticipant' | 'reassign' | 'delete';
+
+/** Lists what `viewer` may do with `booking` at `now`. It reads `end`, because a cached `status` can be out of date. */
+export function listAllowedActions(booking: Booking, viewer: User, now: number): BookingAction[] {
+  const isCancelled = booking.status === 'cancelled';
+  const hasEnded = booking.status === 'completed' || Date.parse(booking.end) <= now;
+  if (hasEnded) return isCancelled ? ['delete'] : ['edit', 'delete'];
+  if (isCancelled) return [];
+
+  const actions: BookingAction[] = ['edit', 'reschedule', 'cancel'];
+  const seatCount = booking.kind === 'group' ? booking.maxParticipants : LIMITS.participantCount;
+  if (countTakenSeats(booking.participants) < seatCount) actions.push('addParticipant');
+  if (booking.participants.length > 1) actions.push('removeParticipant');
+  if (viewer.organization?.id === booking.orgId && isAdminRole(viewer.organization.role)) actions.push('reassign');
+  return actions;
+}
