@@ -23,6 +23,7 @@ export function listCandidateStarts({ schedules: [schedule], queryInterval, slot
 /** Returns the starts of the free slots, ascending. */
 export function findFreeSlots(input: SlotInput): number[] {
   const starts = listCandidateStarts(input).filter(createFreeSlotCheck(input));
-  // A range that a DST gap moves forward can overlap the next one and repeat its starts.
-  return starts.sort((first, second) => first - second).filter((start, index) => start !== starts[index - 1]);
+  // Only unsorted ranges, or a range that a DST gap moves onto the next one, put starts out of order or repeat them.
+  const isAscending = starts.every((start, index) => index === 0 || start > (starts[index - 1] ?? 0));
+  return isAscending ? starts : [...new Set(starts)].sort((first, second) => first - second);
 }

@@ -2,11 +2,16 @@ import type { Interval } from './types';
 
 /** Returns the union of `intervals` as sorted, disjoint intervals. Touching intervals are joined. */
 export function mergeIntervals(intervals: Interval[]): Interval[] {
+  // The union does not depend on which start belongs to which end, and typed arrays sort without a comparator.
+  const starts = new Float64Array(intervals.map(({ start }) => start)).sort();
+  const ends = new Float64Array(intervals.map(({ end }) => end)).sort();
   const merged: Interval[] = [];
   let last: Interval | undefined;
-  for (const { start, end } of [...intervals].sort((first, second) => first.start - second.start)) {
+  for (let index = 0; index < intervals.length; index += 1) {
+    const start = starts[index] ?? 0;
+    const end = ends[index] ?? 0;
     if (last && start <= last.end) {
-      last.end = Math.max(last.end, end);
+      last.end = end;
     } else {
       last = { start, end };
       merged.push(last);

@@ -31,7 +31,11 @@ export function convertToWallTime(instant: number, timeZone: string): number {
 
 /** A wall time in a DST gap moves forward; one in a DST overlap resolves to its first occurrence. */
 export function convertToInstant(wallTime: number, timeZone: string): number {
-  return wallTime + getZone(timeZone).parse(wallTime) * MINUTE_MS;
+  const zone = getZone(timeZone);
+  // `utcOffset` is a binary search and `parse` a linear one, so `parse` runs only within a day of a transition.
+  const earlierOffsetMin = zone.utcOffset(wallTime - DAY_MS);
+  const isNearTransition = earlierOffsetMin !== zone.utcOffset(wallTime + DAY_MS);
+  return wallTime + (isNearTransition ? zone.parse(wallTime) : earlierOffsetMin) * MINUTE_MS;
 }
 
 export function getLocalDate(instant: number, timeZone: string): string {
