@@ -1,0 +1,1 @@
+export { AddFeedScreen as default } from '../../../../features/calendar-feeds/add-feed-screen';

@@ -1,0 +1,1 @@
+export { CalendarFeedsScreen as default } from '../../features/calendar-feeds/calendar-feeds-screen';

@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { useTimeFormatter } from '../../../device/use-time-formatter';
+import { TextButton } from '../../../ui/button';
+import { Card, Section } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { groupOverrides, type OverridePeriod } from '../date-overrides';
+import { formatDayHours, formatPeriod } from '../schedule-labels';
+import { OverrideSheet, type OverridesProps } from './override-sheet';
+
+export function OverridesSection({ error, ...props }: OverridesProps & { error?: string }): ReactNode {
+  const formatter = useTimeFormatter();
+  const [sheet, setSheet] = useState<{ period?: OverridePeriod }>();
+  const periods = groupOverrides(props.overrides);
+  return (
+    <Section
+      title="Date overrides"
+      trailing={<TextButton size="small" label="Add" aria-label="Add date override" onPress={() => setSheet({})} />}
+    >
+      <Card>
+        {periods.map((period) => (
+          <ListRow
+            key={period.startDate}
+            title={formatPeriod(period, props.today, formatter)}
+            value={formatDayHours(period.ranges, formatter)}
+            onPress={() => setSheet({ period })}
+          />
+        ))}
+        {periods.length === 0 && (
+          <ListRow
+            title="Days off or other hours"
+            subtitle="For a vacation, or a day that differs"
+            onPress={() => setSheet({})}
+          />
+        )}
+      </Card>
+      {error && (
+        <Text role="alert" size="small" color="danger">
+          {error}
+        </Text>
+      )}
+      {sheet && <OverrideSheet {...props} period={sheet.period} onClose={() => setSheet(undefined)} />}
+    </Section>
+  );
+}
