@@ -1,16 +1,28 @@
 import { DAY_MS } from '@repo/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import type { DehydrateOptions, QueryCacheNotifyEvent, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import type { DeviceServices } from '../device/device-services';
 import { createChunkedStorage, removeChunks } from './chunked-storage';
-import { serializeCache } from './serialize-cache';
+import { deserializeCache, serializeCache } from './serialize-cache';
 import type { SessionStore } from './session-store';
 
 const MAX_AGE_MS = 30 * DAY_MS;
 
 /** Increase it when a persisted response changes shape: older caches are then discarded. */
 const CACHE_VERSION = '1';
+
+const DEHYDRATE_OPTIONS: DehydrateOptions = {
+  // A query whose latest refetch failed still has data worth keeping.
+  shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
+};
+
+/** A save writes up to several megabytes, so other queries and changes of fetch status do not cause one. */
+function changesPersistedData(event: QueryCacheNotifyEvent): boolean {
+  if (!event.query.meta?.isPersisted) return false;
+  if (event.type === 'updated') return ['success', 'invalidate', 'setState'].includes(event.action.type);
+  return event.type === 'removed';
+}
 
 /** Restores the current session's cache, then keeps it saved. A sign-out removes it from memory and from storage. */
 export async function startOfflineCache(
@@ -27,17 +39,19 @@ export async function startOfflineCache(
     const storage = createChunkedStorage(cacheStorage, isSessionCurrent);
     const options = {
       queryClient,
-      persister: createAsyncStoragePersister({ storage, key: sessionId, serialize: serializeCache }),
+      persister: createAsyncStoragePersister({
+        storage,
+        key: sessionId,
+        serialize: serializeCache,
+        deserialize: deserializeCache,
+      }),
       buster: CACHE_VERSION,
     };
     await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(reportError);
     if (!isSessionCurrent()) return;
-    stopSaving = persistQueryClientSubscribe({
-      ...options,
-      // A query whose latest refetch failed still has data worth keeping.
-      dehydrateOptions: {
-        shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
-      },
+    stopSaving = queryClient.getQueryCache().subscribe((event) => {
+      if (changesPersistedData(event))
+        persistQueryClientSave({ ...options, dehydrateOptions: DEHYDRATE_OPTIONS }).catch(reportError);
     });
   }
 

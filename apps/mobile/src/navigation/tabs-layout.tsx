@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
+import { useOfflinePrefetch } from './use-offline-prefetch';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -38,6 +39,7 @@ function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): 
 export function TabsLayout(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  useOfflinePrefetch();
   return (
     <Tabs
       screenOptions={{

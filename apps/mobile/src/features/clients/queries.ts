@@ -1,11 +1,11 @@
-import { clientSummarySchema, endpoints, type Client, type ClientSummary } from '@repo/contracts';
+import { clientSummarySchema, endpoints, type Booking, type Client, type ClientSummary } from '@repo/contracts';
 import { MINUTE_MS } from '@repo/time';
 import { useInfiniteQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import * as v from 'valibot';
 import { useApi } from '../../api/api-context';
 import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
-import { buildQueryKey, useApiQuery, type ApiQuery, type PagedQuery } from '../../api/use-api-query';
+import { buildQueryKey, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../../api/use-api-query';
 import { removeClient, upsertClient, type ClientPage } from './client-pages';
 
 const LIST_KEY = ['clients', 'list'] as const;
@@ -43,6 +43,14 @@ export function useClientQuery(clientId: string): ApiQuery<typeof endpoints.getC
   return useApiQuery('clients', endpoints.getClient, { params: { id: clientId } }, { refetchOnMount: 'always' });
 }
 
+export function useClientBookingsQuery(clientId: string): PagedQuery<Booking> {
+  const { sendApiRequest } = useApi();
+  return usePagedQuery({
+    queryKey: ['bookings', 'client', clientId],
+    fetchPage: (cursor) => sendApiRequest(endpoints.listBookings, { query: { clientId, cursor } }),
+  });
+}
+
 function updateCachedList(queryClient: QueryClient, updatePages: (pages: ClientPage[]) => ClientPage[]): void {
   const state = queryClient.getQueryState(LIST_KEY);
   queryClient.setQueryData<InfiniteData<ClientPage>>(
@@ -50,8 +58,11 @@ function updateCachedList(queryClient: QueryClient, updatePages: (pages: ClientP
     (data) => data && { ...data, pages: updatePages(data.pages) },
     { updatedAt: state?.dataUpdatedAt },
   );
-  // A download that started before the write would overwrite it with older data.
-  if (state?.fetchStatus === 'fetching') void queryClient.refetchQueries({ queryKey: LIST_KEY });
+  // A download that started before the write would overwrite it with older data, so it starts again.
+  if (state?.fetchStatus === 'fetching')
+    void queryClient
+      .cancelQueries({ queryKey: LIST_KEY })
+      .then(() => queryClient.refetchQueries({ queryKey: LIST_KEY }));
 }
 
 function cacheClient(queryClient: QueryClient, client: Client): void {

@@ -1,0 +1,1 @@
+export { ImportContactsScreen as default } from '../../../../features/clients/import/import-contacts-screen';

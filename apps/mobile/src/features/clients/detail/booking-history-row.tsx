@@ -1,0 +1,55 @@
+import type { Booking } from '@repo/contracts';
+import { formatDuration, getLocalDate, MINUTE_MS } from '@repo/time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ColorBar } from '../../../ui/avatar';
+import { Badge, type Tone } from '../../../ui/badge';
+import { Column, Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { useViewerTimeFormatter } from '../../auth/current-user';
+
+interface BookingHistoryRowProps {
+  booking: Booking;
+  clientId: string;
+  now: number;
+}
+
+function findBadge({ booking, clientId, now }: BookingHistoryRowProps): { label: string; tone: Tone } | undefined {
+  if (booking.status === 'cancelled') return { label: 'Cancelled', tone: 'neutral' };
+  const participant = booking.participants.find((candidate) => candidate.clientId === clientId);
+  if (participant?.status === 'declined') return { label: 'Declined', tone: 'neutral' };
+  return Date.parse(booking.end) > now ? { label: 'Upcoming', tone: 'accent' } : undefined;
+}
+
+export function BookingHistoryRow(props: BookingHistoryRowProps): ReactNode {
+  const { booking, now } = props;
+  const { formatDay, formatTime, formatDateTime, timeZone } = useViewerTimeFormatter();
+  const start = Date.parse(booking.start);
+  const year = getLocalDate(start, timeZone).slice(0, 4);
+  const duration = formatDuration((Date.parse(booking.end) - start) / MINUTE_MS);
+  const badge = findBadge(props);
+  return (
+    <ListRow
+      isEmphasized
+      aria-label={[booking.title, formatDateTime(start, 'dayMonthYear'), badge?.label].filter(Boolean).join(', ')}
+      leading={
+        <Row gap="sm" style={{ alignSelf: 'stretch' }}>
+          <Column style={{ minWidth: 50 }}>
+            <Text size="small" weight="semibold">
+              {formatDay(start, 'dayMonth')}
+            </Text>
+            <Text size="small" color="textMuted" isTabular>
+              {formatTime(start)}
+            </Text>
+          </Column>
+          <ColorBar color={booking.color} />
+        </Row>
+      }
+      title={booking.title}
+      subtitle={getLocalDate(now, timeZone).startsWith(year) ? duration : `${year} · ${duration}`}
+      trailing={badge ? <Badge {...badge} /> : null}
+      onPress={() => router.push(`/bookings/${booking.id}`)}
+    />
+  );
+}
