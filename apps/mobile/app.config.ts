@@ -1,17 +1,18 @@
 // Lets Expo's config loader import the workspace packages, which are TypeScript source.
 import 'tsx/cjs';
-import { APP_URL_SCHEME } from '@repo/contracts';
+import { ANDROID_CHANNEL_ID, APP_URL_SCHEME } from '@repo/contracts';
 import { DARK_COLORS, LIGHT_COLORS } from '@repo/design-tokens';
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.meetingadmin';
+const SAVE_PHOTOS_TEXT = 'Save your booking QR code to your photos.';
 
-if (
-  process.env.EAS_BUILD_PROFILE &&
-  process.env.EAS_BUILD_PROFILE !== 'development' &&
-  !process.env.EXPO_PUBLIC_API_URL
-) {
-  throw new Error('EXPO_PUBLIC_API_URL is required for a release build');
+const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL = '', NODE_ENV } = process.env;
+const isReleaseBuild = EAS_BUILD_PROFILE !== 'development' || NODE_ENV === 'production';
+
+// Both platforms refuse plain HTTP in a release build.
+if (isReleaseBuild && !EXPO_PUBLIC_API_URL.trim().startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, received "${EXPO_PUBLIC_API_URL}"`);
 }
 
 const config: ExpoConfig = {
@@ -33,7 +34,16 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: LIGHT_COLORS.accent,
     },
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    // The path of the Firebase configuration, without which Android gets no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // Libraries and the project template request these, but the app uses none of them.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+    ],
   },
   plugins: [
     ['expo-router', { root: './src/app' }],
@@ -49,13 +59,17 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_COLORS.background },
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_COLORS.accent }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: LIGHT_COLORS.accent, defaultChannel: ANDROID_CHANNEL_ID },
+    ],
     ['expo-contacts', { contactsPermission: 'Choose people from your contacts to add as clients.' }],
     [
       'expo-media-library',
       {
-        photosPermission: false,
-        savePhotosPermission: 'Save your booking QR code to your photos.',
+        // The app never asks to read photos, but the App Store requires this text because the library could.
+        photosPermission: SAVE_PHOTOS_TEXT,
+        savePhotosPermission: SAVE_PHOTOS_TEXT,
         granularPermissions: [],
       },
     ],

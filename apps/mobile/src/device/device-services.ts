@@ -32,7 +32,10 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
-/** The picker is open while it is mounted. Values are "YYYY-MM-DD" or "HH:mm", without a time zone. */
+/**
+ * The picker is open while it is mounted. Values are "YYYY-MM-DD" or "HH:mm", without a time zone.
+ * Over an open `Sheet`, render it inside that sheet: iOS cannot present two sibling modals.
+ */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;
@@ -57,7 +60,7 @@ export interface PushService {
   requestPermission: () => Promise<PermissionStatus>;
   /** Rejects without a network or push credentials. */
   getToken: () => Promise<string>;
-  /** Makes the current token invalid, so that a sign-out without a network also ends the pushes. */
+  /** Makes the current token invalid and removes delivered pushes. On Android it rejects without a network. */
   unregister: () => Promise<void>;
   /** Calls `listener` with the data of each push that arrives while the app is open. */
   subscribeToReceived: (listener: (data: unknown) => void) => () => void;
