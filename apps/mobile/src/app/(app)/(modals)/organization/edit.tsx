@@ -1,0 +1,1 @@
+export { OrganizationEditor as default } from '../../../../features/organizations/organization-editor';
