@@ -1,0 +1,108 @@
+import { endpoints } from '@repo/contracts';
+import { screen, waitFor } from '@testing-library/react-native';
+import { bookHostOnMonday, createOwnerAccount, createTeammateAccount } from '../../server/test/support/team-accounts';
+import { suggestTimeZone } from '../src/features/settings/suggest-time-zone';
+import { readStoredText, waitUntilStored } from './support/device-events';
+import { pressButton, renderApp, server, typeText } from './support/render-app';
+
+test.each([
+  ['Europe/Berlin', 'Asia/Tokyo', 'Asia/Tokyo'],
+  ['Europe/Berlin', 'Europe/Paris', 'Europe/Paris'],
+  ['Europe/Berlin', 'Europe/Berlin', undefined],
+  ['Asia/Kolkata', 'Asia/Calcutta', undefined],
+  ['UTC', 'Etc/UTC', undefined],
+  ['Europe/Berlin', 'Unknown/Zone', undefined],
+])('a profile in %s on a device in %s gets the suggestion %s', (profileTimeZone, deviceTimeZone, expected) => {
+  expect(suggestTimeZone(Date.parse('2027-02-09'), profileTimeZone, deviceTimeZone)).toBe(expected);
+});
+
+test('the offered device time zone is saved to the profile', async () => {
+  const account = await server.createAccount({ timeZone: 'Asia/Tokyo' });
+  await renderApp({ account, path: '/settings' });
+
+  await pressButton(/^Use this phone’s time zone/);
+
+  await waitFor(async () => expect((await account.call(endpoints.getCurrentUser)).timeZone).toBe('UTC'));
+});
+
+test('a saved name is shown on the profile card', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/settings' });
+
+  await pressButton(/^Nora Quist/);
+  await typeText('Name', 'Nora Berg');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^Nora Berg/ })).toBeOnTheScreen();
+});
+
+test('a wrong current password is an error beside its field', async () => {
+  await renderApp({ account: await server.createAccount({ password: 'long password' }), path: '/password' });
+
+  await typeText('Current password', 'wrong password');
+  await typeText('New password', 'another password');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: 'That isn’t your current password.' })).toBeOnTheScreen();
+});
+
+describe('sign-out', () => {
+  test('ends the session on the server', async () => {
+    const account = await server.createAccount();
+    await renderApp({ account, path: '/settings' });
+
+    await pressButton('Sign out');
+
+    await screen.findByText('Welcome back');
+    expect((await account.send(endpoints.getCurrentUser)).status).toBe(401);
+  });
+
+  test('leaves no cache, push token or monitored user id on the device, also while offline', async () => {
+    const account = await server.createAccount();
+    const device = await renderApp({ account, path: '/settings' });
+    device.push.isRegistered = true;
+    await waitUntilStored(device, account.email);
+    await waitFor(() => expect(device.state.monitoredUserId).toBe(account.id));
+    device.setOnline(false);
+
+    await pressButton('Sign out');
+
+    await screen.findByText('Welcome back');
+    await waitFor(() => expect(readStoredText(device)).toBe(''));
+    expect(device.push.isRegistered).toBe(false);
+    expect(device.state.monitoredUserId).toBeNull();
+  });
+});
+
+describe('account deletion', () => {
+  test('deletes the account of a user without an organization', async () => {
+    const account = await server.createAccount();
+    await renderApp({ account, path: '/delete-account' });
+
+    await pressButton('Delete my account');
+
+    await screen.findByText('Welcome back');
+    expect((await account.send(endpoints.getCurrentUser)).status).toBe(401);
+  });
+
+  test('is not offered to an owner', async () => {
+    await renderApp({ account: await createOwnerAccount(server), path: '/delete-account' });
+
+    await screen.findByRole('button', { name: 'Go to organization' });
+
+    expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
+  });
+
+  test('moves the team bookings of a member to the owner by default', async () => {
+    const owner = await createOwnerAccount(server);
+    const member = await createTeammateAccount(server, owner);
+    await bookHostOnMonday(server, member, 'Review', ['10:00']);
+    await renderApp({ account: member, path: '/delete-account' });
+    await screen.findByText('1 team meeting will move to Sofia Lind.');
+
+    await pressButton('Delete my account');
+
+    await screen.findByText('Welcome back');
+    const { items } = await owner.call(endpoints.listBookings, { query: { filter: 'upcoming' } });
+    expect(items).toMatchObject([{ title: 'Review', hosts: [{ displayName: 'Sofia Lind' }] }]);
+  });
+});
