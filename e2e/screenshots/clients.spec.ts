@@ -91,3 +91,14 @@ test('contact import', async ({ page }) => {
   await getControl(page, 'Try again').click();
   await captureScreen(page, 'clients/import-result', 'clients added');
 });
+
+for (const [name, contacts, readyText] of [
+  ['denied', 'denied', 'Open Settings'],
+  ['empty', [], 'No contacts found'],
+]) {
+  test(`contact import, ${name}`, async ({ page }) => {
+    await page.addInitScript((state) => localStorage.setItem('fakeDeviceState', state), JSON.stringify({ contacts }));
+    await openApp(page, await server.signInToDemoAccount(), '/clients/import');
+    await captureScreen(page, `clients/import-${name}`, readyText);
+  });
+}
