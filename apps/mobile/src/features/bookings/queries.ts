@@ -3,17 +3,46 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/api-context';
 import { useApiQuery, usePagedQuery, type ApiQuery, type Page, type PagedQuery } from '../../api/use-api-query';
 
-const OFFLINE_BOOKING_COUNT = 500;
 const LIST_KEY = ['bookings', 'list'] as const;
 
-export function useBookingsQuery(filter: BookingFilter): PagedQuery<Booking> {
+type BookingPages = InfiniteData<Page<Booking>>;
+
+interface BookingsQueryOptions {
+  hostId?: string;
+  search?: string;
+  prefetchItemCount?: number;
+}
+
+/** Every list except a search result is kept for offline use. */
+export function useBookingsQuery(
+  filter: BookingFilter,
+  { hostId, search = '', prefetchItemCount }: BookingsQueryOptions = {},
+): PagedQuery<Booking> {
   const { sendApiRequest } = useApi();
   return usePagedQuery({
-    queryKey: [...LIST_KEY, { filter }],
-    fetchPage: (cursor) => sendApiRequest(endpoints.listBookings, { query: { filter, cursor } }),
-    isPersisted: true,
-    prefetchItemCount: filter === 'upcoming' ? OFFLINE_BOOKING_COUNT : 0,
+    queryKey: [...LIST_KEY, { filter, hostId, search }],
+    fetchPage: (cursor) => sendApiRequest(endpoints.listBookings, { query: { filter, hostId, search, cursor } }),
+    isPersisted: search === '',
+    prefetchItemCount,
   });
+}
+
+/** Keeps the offline cache from growing by one set of lists for each host that was ever chosen. */
+export function removeHostLists(queryClient: QueryClient, hostId: string): void {
+  queryClient.removeQueries({ queryKey: [...LIST_KEY, { hostId }] });
+}
+
+/** Takes bookings out of the cached lists at once, since refetching a long list takes one request for each page. */
+export function removeListedBookings(queryClient: QueryClient, bookings: Booking[]): void {
+  const removedIds = new Set(bookings.map(({ id }) => id));
+  queryClient.setQueriesData<BookingPages>(
+    { queryKey: LIST_KEY },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => !removedIds.has(id)) })),
+      },
+  );
 }
 
 function findListedBooking(
@@ -21,7 +50,7 @@ function findListedBooking(
   bookingId: string,
 ): { booking: Booking; updatedAt: number } | undefined {
   for (const { state } of queryClient.getQueryCache().findAll({ queryKey: LIST_KEY })) {
-    const pages = (state.data as InfiniteData<Page<Booking>> | undefined)?.pages ?? [];
+    const pages = (state.data as BookingPages | undefined)?.pages ?? [];
     const booking = pages.flatMap(({ items }) => items).find(({ id }) => id === bookingId);
     if (booking) return { booking, updatedAt: state.dataUpdatedAt };
   }

@@ -1,15 +1,33 @@
-import type { BookingFilter } from '@repo/contracts';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../../../api/online';
 import { EmptyState } from '../../../ui/empty-state';
 import { openNewMeetingType } from '../../meeting-types/navigation';
 import { useMeetingTypesQuery } from '../../meeting-types/queries';
+import type { AgendaCriteria } from './agenda-bookings';
 
-export function AgendaEmptyState({ filter }: { filter: BookingFilter }): ReactNode {
+function SearchEmptyState({ filter, search }: Omit<AgendaCriteria, 'hostId'>): ReactNode {
+  const hint = useIsOnline()
+    ? 'Try a client’s name, a title or a meeting type.'
+    : 'While you’re offline, only saved bookings are searched.';
+  return <EmptyState icon={SearchX} title="No matches" message={`No ${filter} booking matches “${search}”. ${hint}`} />;
+}
+
+export function AgendaEmptyState({ filter, hostId, search }: AgendaCriteria): ReactNode {
   const hasMeetingType = Boolean(useMeetingTypesQuery().data?.items.length);
+  if (search) return <SearchEmptyState filter={filter} search={search} />;
+  if (hostId)
+    return (
+      <EmptyState
+        icon={CalendarCheck}
+        title="Nothing for this host"
+        message={`There are no ${filter} bookings. Choose Show all to see the whole team’s.`}
+      />
+    );
   if (filter === 'past')
     return (
       <EmptyState icon={CalendarCheck} title="No past meetings" message="Meetings move here once they’ve ended." />

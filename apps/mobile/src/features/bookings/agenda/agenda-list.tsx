@@ -1,44 +1,64 @@
-import type { Booking, BookingFilter } from '@repo/contracts';
-import { formatCount, getLocalDate, groupByLocalDate } from '@repo/time';
-import type { ReactNode } from 'react';
+import type { Booking } from '@repo/contracts';
+import { formatCount, getLocalDate, groupByLocalDate, type TimeFormatter } from '@repo/time';
+import { useMemo, type ReactNode } from 'react';
 import type { PagedQuery } from '../../../api/use-api-query';
-import { GroupedList } from '../../../ui/grouped-list';
+import { GroupedList, type ItemGroup } from '../../../ui/grouped-list';
 import { useNow } from '../../../ui/use-now';
-import { useViewerTimeFormatter } from '../../auth/current-user';
+import { useCurrentUser, useViewerTimeFormatter } from '../../auth/current-user';
 import { describeDate } from '../booking-labels';
+import type { SelectionStore } from '../bulk/selection-store';
+import type { AgendaCriteria } from './agenda-bookings';
 import { AgendaEmptyState } from './agenda-empty-state';
 import { BookingRow } from './booking-row';
-import { NextMeetingCard } from './next-meeting-card';
+import { OwnNextMeeting } from './next-meeting-card';
 
 interface AgendaListProps {
-  filter: BookingFilter;
+  criteria: AgendaCriteria;
   bookings: Booking[];
   query: PagedQuery<Booking>;
+  selection: SelectionStore;
+  showsHosts: boolean;
+  showsNextMeeting: boolean;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function AgendaList({ filter, bookings, query }: AgendaListProps): ReactNode {
+function buildDayGroups(bookings: Booking[], today: string, formatter: TimeFormatter): ItemGroup<Booking>[] {
+  const bookingsByDate = groupByLocalDate(bookings, ({ start }) => Date.parse(start), formatter.timeZone);
+  return [...bookingsByDate].map(([date, items]) => {
+    const meetingCount = items.filter(({ status }) => status !== 'cancelled').length;
+    return {
+      key: date,
+      ...describeDate(date, today, formatter),
+      trailing: meetingCount > 0 ? formatCount(meetingCount, 'meeting') : undefined,
+      items,
+    };
+  });
+}
+
+export function AgendaList({
+  criteria,
+  bookings,
+  query,
+  selection,
+  showsHosts,
+  showsNextMeeting,
+  onRefresh,
+}: AgendaListProps): ReactNode {
+  const user = useCurrentUser();
   const formatter = useViewerTimeFormatter();
   const now = useNow();
   const today = getLocalDate(now, formatter.timeZone);
-  // A cached list can hold bookings that have ended since it was saved.
-  const visibleBookings = filter === 'upcoming' ? bookings.filter(({ end }) => Date.parse(end) > now) : bookings;
-  const bookingsByDate = groupByLocalDate(visibleBookings, ({ start }) => Date.parse(start), formatter.timeZone);
-  const groups = [...bookingsByDate].map(([date, items]) => ({
-    key: date,
-    ...describeDate(date, today, formatter),
-    trailing: formatCount(items.length, 'meeting'),
-    items,
-  }));
-  const nextBooking = filter === 'upcoming' ? visibleBookings.find(({ status }) => status !== 'cancelled') : undefined;
+  const groups = useMemo(() => buildDayGroups(bookings, today, formatter), [bookings, today, formatter]);
+  const isTeammateList = criteria.hostId !== undefined && criteria.hostId !== user.id;
 
   return (
     <GroupedList
       groups={groups}
       getItemKey={({ id }) => id}
-      renderItem={(booking) => <BookingRow booking={booking} />}
-      header={nextBooking && <NextMeetingCard booking={nextBooking} now={now} />}
-      emptyState={<AgendaEmptyState filter={filter} />}
-      onRefresh={query.refetch}
+      renderItem={(booking) => <BookingRow booking={booking} selection={selection} showsHosts={showsHosts} />}
+      header={showsNextMeeting && !isTeammateList ? <OwnNextMeeting now={now} /> : null}
+      emptyState={<AgendaEmptyState {...criteria} />}
+      onRefresh={onRefresh}
       onEndReached={() => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }))}
       isLoadingMore={query.isFetchingNextPage}
     />

@@ -1,4 +1,4 @@
-import type { Booking } from '@repo/contracts';
+import { isAdminRole, type Booking } from '@repo/contracts';
 import { formatDuration, getLocalDate, MINUTE_MS, type TimeFormatter } from '@repo/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,9 +7,11 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import { useViewerTimeFormatter } from '../../auth/current-user';
+import { useCurrentUser, useViewerTimeFormatter } from '../../auth/current-user';
 import { describeBooking, describeDate } from '../booking-labels';
 import { LocationAction } from '../location-action';
+import { useBookingsQuery } from '../queries';
+import { hasEnded, isHostedBy } from './agenda-bookings';
 
 const COUNTDOWN_MIN = 180;
 
@@ -25,7 +27,7 @@ function describeStart(start: number, now: number, formatter: TimeFormatter): st
   return `Next · ${title}, ${subtitle}`;
 }
 
-export function NextMeetingCard({ booking, now }: { booking: Booking; now: number }): ReactNode {
+function NextMeetingCard({ booking, now }: { booking: Booking; now: number }): ReactNode {
   const { colors } = useTheme();
   const formatter = useViewerTimeFormatter();
   const start = Date.parse(booking.start);
@@ -50,6 +52,16 @@ export function NextMeetingCard({ booking, now }: { booking: Booking; now: numbe
       <LocationAction location={booking.location} hasIcon />
     </Row>
   );
+}
+
+/** An admin's list may fill its pages with teammates' bookings, so their own come from a separate query. */
+export function OwnNextMeeting({ now }: { now: number }): ReactNode {
+  const { id: userId, organization } = useCurrentUser();
+  const { data: bookings } = useBookingsQuery('upcoming', {
+    hostId: isAdminRole(organization?.role) ? userId : undefined,
+  });
+  const nextBooking = bookings?.find((booking) => isHostedBy(booking, userId) && !hasEnded(booking, now));
+  return nextBooking && <NextMeetingCard booking={nextBooking} now={now} />;
 }
 
 const styles = StyleSheet.create({
