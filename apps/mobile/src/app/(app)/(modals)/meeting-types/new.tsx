@@ -1,1 +1,1 @@
-export { NewMeetingTypeScreen as default } from '../../../../features/meeting-types/editor/meeting-type-editor';
+export { NewMeetingTypeScreen as default } from '../../../../features/meeting-types/editor/editor-screens';

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EditMeetingTypeScreen } from '../../../../../features/meeting-types/editor/meeting-type-editor';
+import { EditMeetingTypeScreen } from '../../../../../features/meeting-types/editor/editor-screens';
 
 export default function EditMeetingTypeRoute(): ReactNode {
-  return <EditMeetingTypeScreen meetingTypeId={useLocalSearchParams<{ id: string }>().id} />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditMeetingTypeScreen key={id} meetingTypeId={id} />;
 }

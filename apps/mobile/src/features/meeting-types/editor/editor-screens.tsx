@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { QueryView } from '../../../ui/query-view';
+import { ModalScreen } from '../../../ui/stack-screen';
+import { useNow } from '../../../ui/use-now';
+import { useCurrentUser } from '../../auth/current-user';
+import { useMeetingTypeQuery, useMeetingTypesQuery } from '../queries';
+import { ReadOnlySettingsScreen } from '../read-only-settings-screen';
+import { MeetingTypeEditor } from './meeting-type-editor';
+import { buildNewFormValues, buildSavedFormValues } from './meeting-type-form';
+
+/** Shows the loading, offline or error state of `query`, whatever its cached data. */
+function PendingEditorScreen({ title, query }: { title: string; query: UseQueryResult }): ReactNode {
+  return (
+    <ModalScreen title={title}>
+      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+    </ModalScreen>
+  );
+}
+
+export function NewMeetingTypeScreen(): ReactNode {
+  const title = 'New meeting type';
+  const user = useCurrentUser();
+  const now = useNow();
+  const query = useMeetingTypesQuery();
+  if (!query.data) return <PendingEditorScreen title={title} query={query} />;
+  return <MeetingTypeEditor title={title} defaultValues={buildNewFormValues(user, query.data.items, now)} />;
+}
+
+export function EditMeetingTypeScreen({ meetingTypeId }: { meetingTypeId: string }): ReactNode {
+  const user = useCurrentUser();
+  const now = useNow();
+  const query = useMeetingTypeQuery(meetingTypeId);
+  const meetingType = query.data;
+  const title = meetingType?.poll ? 'Edit poll' : 'Edit meeting type';
+  if (meetingType && !meetingType.canEdit) return <ReadOnlySettingsScreen meetingType={meetingType} />;
+  // A save replaces every setting, so the form must not start from cached values.
+  if (!meetingType || !query.isFetchedAfterMount) return <PendingEditorScreen title={title} query={query} />;
+  return (
+    <MeetingTypeEditor
+      title={title}
+      meetingType={meetingType}
+      defaultValues={buildSavedFormValues(user, meetingType, now)}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { normalizeSearchText, type MeetingType, type User } from '@repo/contracts';
+
+/** A string is the title of the section that follows it. */
+export type ListEntry = MeetingType | string;
+
+export function isSoleHost({ hosts }: MeetingType, userId: string): boolean {
+  return hosts.length === 1 && hosts[0]?.id === userId;
+}
+
+function matchesSearch({ name, hosts }: MeetingType, searchText: string): boolean {
+  const text = [name, ...hosts.map(({ displayName }) => displayName)].join(' ');
+  return normalizeSearchText(text).includes(normalizeSearchText(searchText).trim());
+}
+
+function buildSection(title: string, meetingTypes: MeetingType[]): ListEntry[] {
+  return meetingTypes.length > 0 ? [title, ...meetingTypes] : [];
+}
+
+/** Lists the types that `user` hosts alone, then the organization's others. */
+export function buildListEntries(meetingTypes: MeetingType[], user: User, searchText: string): ListEntry[] {
+  const matches = meetingTypes.filter((meetingType) => matchesSearch(meetingType, searchText));
+  const ownTypes = matches.filter((meetingType) => isSoleHost(meetingType, user.id));
+  const teamTypes = matches.filter((meetingType) => !isSoleHost(meetingType, user.id));
+  return [...buildSection('Yours', ownTypes), ...buildSection(user.organization?.name ?? 'Team', teamTypes)];
+}

@@ -1,0 +1,21 @@
+import { endpoints } from '@repo/contracts';
+import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
+import { useApiQuery, type ApiQuery } from '../../api/use-api-query';
+
+export function usePollResultsQuery(id: string): ApiQuery<typeof endpoints.getPollResults> {
+  return useApiQuery('polls', endpoints.getPollResults, { params: { id } }, { refetchOnMount: 'always' });
+}
+
+export function useConfirmPollMutation(): ApiMutation<typeof endpoints.confirmPoll> {
+  return useApiMutation(endpoints.confirmPoll, {
+    invalidates: ['polls', 'meetingTypes', 'bookings', 'clients', 'slots'],
+  });
+}
+
+export function useClosePollMutation(): ApiMutation<typeof endpoints.closePoll> {
+  return useApiMutation(endpoints.closePoll, { invalidates: ['polls', 'meetingTypes', 'slots'] });
+}
+
+export function useSuggestPollSlotsMutation(): ApiMutation<typeof endpoints.suggestPollSlots> {
+  return useApiMutation(endpoints.suggestPollSlots);
+}
