@@ -1,11 +1,82 @@
-import { captureScreen, getControl, openApp, server, test } from '../support/fixtures';
+import { endpoints } from '@repo/contracts';
+import {
+  captureScreen,
+  createBooking,
+  createMeetingType,
+  getControl,
+  getField,
+  openApp,
+  server,
+  SMALL_PHONE_VIEWPORT,
+  test,
+} from '../support/fixtures';
 
-test('meeting types', async ({ page }) => {
+const LONG_NAME = 'Quarterly strategy and portfolio review with the international leadership team';
+
+test('the list and the editor', async ({ page }) => {
   await openApp(page, await server.signInToDemoAccount(), '/meeting-types');
-  await getControl(page, 'Copy link to Discovery call').click();
-  await captureScreen(page, 'meeting-types/list', 'Link copied');
+  await captureScreen(page, 'meeting-types/list', 'Discovery call');
   await getControl(page, /^Review/).click();
   await captureScreen(page, 'meeting-types/editor', 'Duration');
-  await getControl(page, /^Buffer after/).click();
-  await captureScreen(page, 'meeting-types/editor-buffer', 'Time kept free');
+  await getControl(page, /^Schedule/).click();
+  await captureScreen(page, 'meeting-types/editor-schedule', 'Your usual hours');
+  await getControl(page, 'Close').click();
+  await getControl(page, 'Delete meeting type').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meeting-types/editor-link', 'Regenerate link');
+});
+
+test('a new team type', async ({ page }) => {
+  await openApp(page, await server.signInToDemoAccount(), '/meeting-types/new');
+  await getControl(page, 'Group', 'radio').click();
+  await getField(page, 'Participant limit').fill('80');
+  await getControl(page, 'Save').click();
+  await captureScreen(page, 'meeting-types/editor-errors', 'Enter 1 to 50');
+  await getField(page, 'Name').fill('Onboarding');
+  await getControl(page, 'One-on-one', 'radio').click();
+  await getControl(page, /^Hosts/).click();
+  await getControl(page, /^Jonas Berg/, 'checkbox').click();
+  await captureScreen(page, 'meeting-types/editor-hosts', 'Marco Bianchi');
+  await getControl(page, 'Done').click();
+  await getField(page, 'Link name').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meeting-types/editor-team', 'Who attends');
+});
+
+test('a type that the viewer may not edit', async ({ page }) => {
+  await openApp(page, await server.signInToDemoAccount('rina@example.com'), '/meeting-types');
+  await getControl(page, /^Support call/).click();
+  await captureScreen(page, 'meeting-types/read-only', 'Only its owner');
+});
+
+test('the empty list', async ({ page }) => {
+  await openApp(page, await server.createAccount(), '/meeting-types');
+  await captureScreen(page, 'meeting-types/empty', 'No meeting types yet');
+});
+
+test('many long names on a small phone', async ({ page, context }) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  const host = await server.createAccount();
+  await createMeetingType(host, { name: 'Archived call', active: false });
+  for (let index = 0; index < 11; index++) await createMeetingType(host, { name: LONG_NAME, secret: true });
+  await openApp(page, host, '/meeting-types');
+  await captureScreen(page, 'meeting-types/list-small', 'Archived call');
+  await context.setOffline(true);
+  await getControl(page, 'New meeting type').click();
+  await captureScreen(page, 'meeting-types/list-offline', 'You’re offline');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'meeting-types/no-matches', 'No matches');
+});
+
+test('the team page', async ({ page }) => {
+  const owner = await server.signInToDemoAccount();
+  await page.goto((await owner.call(endpoints.getOrganization)).profileUrl);
+  await captureScreen(page, 'pages/team', 'Pricing workshop');
+});
+
+test('a group’s booking page', async ({ page }) => {
+  const host = await server.createAccount();
+  const group = await createMeetingType(host, { name: 'Pricing workshop', kind: 'group', maxParticipants: 3 });
+  const start = server.getNextMondayAt('10:00');
+  await createBooking(server, group, start, { email: server.createEmailAddress() });
+  await page.goto(`${group.url}?date=${start.slice(0, 10)}&tz=UTC`);
+  await captureScreen(page, 'pages/group-seats', '2 seats left');
 });

@@ -1,6 +1,6 @@
 import { endpoints } from '@repo/contracts';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
+import { createBooking, createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
 
 test('a saved meeting type is listed', async () => {
   const account = await server.createAccount();
@@ -50,4 +50,110 @@ test('the copy button puts the link on the clipboard', async () => {
 
   await screen.findByText('Link copied');
   expect(device.state.clipboardText).toBe(meetingType.url);
+});
+
+async function createOrganization() {
+  const owner = await server.createAccount({ displayName: 'Sofia Lind' });
+  const member = await server.createAccount({ displayName: 'Rina Shah' });
+  const organization = await owner.call(endpoints.createOrganization, { body: { name: 'Northlight' } });
+  const { id } = await owner.call(endpoints.inviteMember, { body: { email: member.email, role: 'member' } });
+  await member.call(endpoints.acceptInvitation, { params: { id } });
+  return { owner, member, organization };
+}
+
+async function listMeetingTypes(account) {
+  return (await account.call(endpoints.listMeetingTypes)).items;
+}
+
+test('a participant limit out of range is an error beside its field and in a toast', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/meeting-types/new' });
+
+  await typeText('Name', 'Workshop');
+  await pressButton('Group', 'radio');
+  await typeText('Participant limit', '51');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: 'Enter 1 to 50 people.' })).toBeOnTheScreen();
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
+test('an address does not become the video link when the location kind changes', async () => {
+  const account = await server.createAccount();
+  const { id } = await createMeetingType(account, { location: { kind: 'in_person', value: '1 Main Street' } });
+  await renderApp({ account, path: `/meeting-types/${id}/edit` });
+
+  await pressButton('Location, In person');
+  await pressButton('Video call', 'radio');
+
+  expect(await screen.findByLabelText('Video link')).toHaveDisplayValue('');
+});
+
+test('a kind that a booking locked during the edit is an error beside the kind control', async () => {
+  const account = await server.createAccount();
+  const meetingType = await createMeetingType(account);
+  await renderApp({ account, path: `/meeting-types/${meetingType.id}/edit` });
+  await pressButton('Group', 'radio');
+  await createBooking(server, meetingType, server.getNextMondayAt('10:00'), { email: server.createEmailAddress() });
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: /The kind can’t change/ })).toBeOnTheScreen();
+});
+
+test('an admin creates a round-robin type under the organization’s link', async () => {
+  const { owner, organization } = await createOrganization();
+  await renderApp({ account: owner, path: '/meeting-types/new' });
+
+  await typeText('Name', 'Support');
+  await pressButton('Hosts, Sofia Lind');
+  await pressButton(/^Rina Shah/, 'checkbox');
+  await pressButton('Done');
+  await pressButton('Who attends, Collective');
+  await pressButton(/^Round robin/, 'radio');
+  await screen.findByText(new RegExp(`/${organization.handle}/support$`));
+  await pressButton('Save');
+
+  await screen.findByText('Meeting type created');
+  expect(await listMeetingTypes(owner)).toMatchObject([
+    {
+      url: `${organization.profileUrl}/support`,
+      hostMode: 'round_robin',
+      hosts: [{ displayName: 'Sofia Lind' }, { displayName: 'Rina Shah' }],
+    },
+  ]);
+});
+
+test('a co-host sees the settings without editing controls, and the reason', async () => {
+  const { owner, member } = await createOrganization();
+  await createMeetingType(owner, { hostIds: [owner.id, member.id] });
+  await renderApp({ account: member, path: '/meeting-types' });
+
+  await pressButton(/^Consultation/);
+
+  expect(await screen.findByText('Only its owner or an admin can change this meeting type.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+test('duplicating opens the copy in the editor', async () => {
+  const account = await server.createAccount();
+  const { id } = await createMeetingType(account);
+  await renderApp({ account, path: `/meeting-types/${id}/edit` });
+
+  await pressButton('Duplicate');
+
+  expect(await screen.findByDisplayValue('Consultation (copy)')).toBeOnTheScreen();
+});
+
+test('deleting a type with an upcoming booking offers to turn it off', async () => {
+  const account = await server.createAccount();
+  const meetingType = await createMeetingType(account);
+  await createBooking(server, meetingType, server.getNextMondayAt('10:00'), { email: server.createEmailAddress() });
+  const device = await renderApp({ account, path: `/meeting-types/${meetingType.id}/edit` });
+
+  await pressButton('Delete meeting type');
+
+  await screen.findByText('Turned off');
+  expect(device.state.confirmations).toMatchObject([{ confirmLabel: 'Delete' }, { confirmLabel: 'Turn off' }]);
+  expect(await listMeetingTypes(account)).toMatchObject([{ active: false }]);
+  await waitFor(() => expect(screen.getByLabelText('Accept bookings')).not.toBeChecked());
 });

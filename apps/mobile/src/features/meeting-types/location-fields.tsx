@@ -42,7 +42,7 @@ export function LocationFields<Values extends { location?: MeetingLocation }, Ou
         ref={ref}
         variant="row"
         enterKeyHint="done"
-        value={value}
+        value={value as string}
         onChangeText={changeValue}
         error={fieldState.error?.message}
         {...VALUE_FIELDS[kind]}

@@ -16,6 +16,8 @@ export function useClosePollMutation(): ApiMutation<typeof endpoints.closePoll> 
   return useApiMutation(endpoints.closePoll, { invalidates: ['polls', 'meetingTypes', 'slots'] });
 }
 
-export function useSuggestPollSlotsMutation(): ApiMutation<typeof endpoints.suggestPollSlots> {
-  return useApiMutation(endpoints.suggestPollSlots);
+export function useSuggestPollSlotsMutation(
+  onSuggest: (starts: string[]) => void,
+): ApiMutation<typeof endpoints.suggestPollSlots> {
+  return useApiMutation(endpoints.suggestPollSlots, { onSuccess: ({ candidateSlots }) => onSuggest(candidateSlots) });
 }

@@ -36,7 +36,7 @@ export function CandidateEditorRow({
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Remove ${startText}?`,
-      message: `Its ${votesText} will be deleted when you save.`,
+      message: `Saving then deletes its ${votesText}.`,
       confirmLabel: 'Remove',
       isDestructive: true,
     });

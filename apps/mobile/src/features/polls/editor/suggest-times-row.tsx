@@ -16,11 +16,11 @@ interface SuggestTimesRowProps extends EditorSectionProps {
 
 export function SuggestTimesRow({ control, meetingType, onSuggest }: SuggestTimesRowProps): ReactNode {
   const { colors } = useTheme();
-  const { mutate, isPending } = useSuggestPollSlotsMutation();
+  const { mutate, isPending } = useSuggestPollSlotsMutation(handleSuggestions);
   const values = useWatch({ control });
 
-  function handleSuggestions({ candidateSlots }: { candidateSlots: string[] }): void {
-    if (candidateSlots.length > 0) onSuggest(candidateSlots);
+  function handleSuggestions(starts: string[]): void {
+    if (starts.length > 0) onSuggest(starts);
     else
       showToast({
         kind: 'error',
@@ -36,7 +36,7 @@ export function SuggestTimesRow({ control, meetingType, onSuggest }: SuggestTime
       meetingTypeId: meetingType?.id,
       hostIds: values.scope === 'organization' ? values.hostIds : undefined,
     });
-    if (draft.success) mutate({ body: draft.output }, { onSuccess: handleSuggestions });
+    if (draft.success) mutate({ body: draft.output });
     else showToast({ kind: 'error', title: 'Can’t suggest times yet', message: draft.issues[0].message });
   }
 

@@ -3,7 +3,7 @@ import type { PollCandidate } from '@repo/contracts';
 /** Returns why the server would refuse to confirm `candidate`, in the user's words. */
 export function getRefusalReason({ isPast, busyHostIds, voterIds }: PollCandidate): string | undefined {
   if (isPast) return 'This time has passed.';
-  if (busyHostIds.length > 0) return 'This time clashes with another meeting.';
+  if (busyHostIds.length > 0) return 'A host is no longer free at this time.';
   if (voterIds.length === 0) return 'Nobody has voted for this time.';
   return undefined;
 }
