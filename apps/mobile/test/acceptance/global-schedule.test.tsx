@@ -1,0 +1,29 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createMeetingType, pressButton, renderApp, server } from '../support/render-app';
+import { listSharedTimes, openPath } from '../support/shared-slots';
+
+describe('Global schedule', () => {
+  test('closing Friday removes the Friday slots of both meeting types that use it', async () => {
+    const account = await server.createAccount();
+    const meetingTypes = [await createMeetingType(account), await createMeetingType(account, { name: 'Review' })];
+    await renderApp({ account, path: '/availability' });
+    await screen.findByText(/Used by 2 meeting types/);
+    openPath(`/share?meetingTypeId=${meetingTypes[0].id}`);
+    await screen.findAllByLabelText(/^Friday/);
+    await pressButton('Close');
+
+    await pressButton(/^Global schedule/);
+    fireEvent(await screen.findByRole('switch', { name: 'Friday' }), 'valueChange', false);
+    await pressButton('Save');
+    await screen.findByText('Mon – Thu');
+
+    for (const { id } of meetingTypes) {
+      openPath(`/share?meetingTypeId=${id}`);
+      await waitFor(() => {
+        expect(listSharedTimes(server.getNextMondayAt('00:00'))).toHaveLength(8);
+        expect(screen.queryAllByLabelText(/^Friday/)).toEqual([]);
+      });
+      await pressButton('Close');
+    }
+  });
+});

@@ -1,0 +1,184 @@
+import { endpoints } from '@repo/contracts';
+import { createTimeFormatter } from '@repo/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createBooking, createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
+
+const { formatDate } = createTimeFormatter({ timeZone: 'UTC' });
+
+async function listSchedules(account) {
+  return (await account.call(endpoints.listSchedules)).items;
+}
+
+async function openGlobalSchedule(account, changes) {
+  const [schedule] = await listSchedules(account);
+  await account.call(endpoints.updateSchedule, { params: { id: schedule.id }, body: { ...schedule, ...changes } });
+  const device = await renderApp({ account, path: '/availability' });
+  await pressButton(/^Global schedule/);
+  return device;
+}
+
+async function saveGlobalSchedule(account) {
+  await pressButton('Save');
+  await screen.findByText('Schedule saved');
+  return (await listSchedules(account))[0];
+}
+
+async function pickTime(buttonName, time) {
+  await pressButton(buttonName);
+  await typeText('Time (HH:mm)', time);
+  await pressButton('Set');
+}
+
+async function closeWeekday(name) {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+}
+
+test('a second range that ends at midnight is copied to the chosen days', async () => {
+  const account = await server.createAccount();
+  await openGlobalSchedule(account);
+
+  await pressButton('Add hours on Monday');
+  await pressButton('Monday, 18:00 – 19:00');
+  await pickTime('End, 19:00', '00:00');
+  await pressButton('Done');
+  await pressButton('Copy Monday to other days');
+  await pressButton(/^Saturday/, 'checkbox');
+  await pressButton('Copy to 1 day');
+
+  const { weekly } = await saveGlobalSchedule(account);
+  const expectedRanges = [
+    { start: '09:00', end: '17:00' },
+    { start: '18:00', end: '24:00' },
+  ];
+  expect(weekly).toMatchObject({ 0: [], 1: expectedRanges, 2: [{ start: '09:00', end: '17:00' }], 6: expectedRanges });
+});
+
+test('overlapping hours are an error beside their day, and are not saved', async () => {
+  const account = await server.createAccount();
+  await openGlobalSchedule(account);
+
+  await pressButton('Add hours on Monday');
+  await pressButton('Monday, 18:00 – 19:00');
+  await pickTime('Start, 18:00', '16:00');
+  await pressButton('Done');
+  await pressButton('Save');
+
+  await screen.findByText('Check your weekly hours');
+  expect(screen.getByRole('alert', { name: 'These hours overlap.' })).toBeOnTheScreen();
+  expect((await listSchedules(account))[0].weekly[1]).toEqual([{ start: '09:00', end: '17:00' }]);
+});
+
+test('leaving changed hours asks first', async () => {
+  const device = await openGlobalSchedule(await server.createAccount());
+  device.state.confirmationAnswer = false;
+
+  await closeWeekday('Friday');
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(device.state.confirmations).toMatchObject([{ title: 'Discard your changes?' }]));
+});
+
+describe('closing a day with a booking', () => {
+  async function closeBookedMonday() {
+    const account = await server.createAccount();
+    await createBooking(server, await createMeetingType(account), server.getNextMondayAt('10:00'));
+    await openGlobalSchedule(account);
+    await closeWeekday('Monday');
+    await pressButton('Save');
+    await screen.findByText('Consultation with Mei Tanaka');
+    return account;
+  }
+
+  test('lists the booking first, and keeps it', async () => {
+    const account = await closeBookedMonday();
+
+    await pressButton('Save and keep bookings');
+
+    await screen.findByText('Tue – Fri');
+    const { items } = await account.call(endpoints.listBookings, { query: {} });
+    expect(items).toMatchObject([{ status: 'confirmed' }]);
+  });
+
+  test('saves nothing when the user keeps editing', async () => {
+    const account = await closeBookedMonday();
+
+    await pressButton('Keep editing');
+
+    await screen.findByRole('button', { name: 'Save', busy: false });
+    expect((await listSchedules(account))[0].weekly[1]).toEqual([{ start: '09:00', end: '17:00' }]);
+  });
+});
+
+test('a range of dates is saved as one closed override for each date', async () => {
+  const account = await server.createAccount();
+  await openGlobalSchedule(account);
+
+  await pressButton('Add date override');
+  await pressButton('Next month');
+  await pressButton(/day,? 10 /);
+  await pressButton(/day,? 12 /);
+  await pressButton(/^Close 10 /);
+
+  const { overrides } = await saveGlobalSchedule(account);
+  expect(overrides.map(({ date, closed }) => [date.slice(8), closed])).toEqual([
+    ['10', true],
+    ['11', true],
+    ['12', true],
+  ]);
+});
+
+test('a removed override is no longer saved', async () => {
+  const account = await server.createAccount();
+  await openGlobalSchedule(account, { overrides: [{ date: '2090-04-05', closed: true }] });
+
+  await pressButton(`${formatDate('2090-04-05', 'dayMonthYear')}, Closed`);
+  await pressButton('Remove override');
+
+  expect((await saveGlobalSchedule(account)).overrides).toEqual([]);
+});
+
+test('opening a holiday of the chosen country saves an override with the usual hours', async () => {
+  const account = await server.createAccount();
+  await openGlobalSchedule(account);
+
+  await pressButton(/^Close on public holidays/);
+  await typeText('Search countries', ' GERM');
+  await pressButton('Germany');
+  await pressButton(/^Dates that it closes/);
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Open on Christmas Day' }))[0]);
+  await pressButton('Close');
+
+  expect(await saveGlobalSchedule(account)).toMatchObject({
+    holidayCountry: 'DEU',
+    overrides: [{ date: expect.stringMatching(/-12-25$/), closed: false, ranges: [{ start: '09:00', end: '17:00' }] }],
+  });
+});
+
+test('a country without data notes that holidays are not applied', async () => {
+  await openGlobalSchedule(await server.createAccount(), { holidayCountry: 'ATA' });
+
+  expect(await screen.findByRole('alert', { name: /^Holidays not applied/ })).toBeOnTheScreen();
+});
+
+test('a new schedule is listed', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/availability' });
+
+  await pressButton('Add a schedule');
+  await typeText('Name', 'Short week');
+  await closeWeekday('Monday');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^Short week.*Tue – Fri 09:00 – 17:00$/ })).toBeOnTheScreen();
+});
+
+test('an unused custom schedule is deleted after a confirmation', async () => {
+  const account = await server.createAccount();
+  await account.call(endpoints.createSchedule, { body: { name: 'Evenings', timeZone: 'UTC', weekly: {} } });
+  const device = await renderApp({ account, path: '/availability' });
+
+  await pressButton(/^Evenings/);
+  await pressButton('Delete schedule');
+
+  await screen.findByText('For a meeting type that needs its own hours.');
+  expect(device.state.confirmations).toMatchObject([{ title: 'Delete “Evenings”?' }]);
+});
