@@ -49,19 +49,22 @@ test('schedules', async ({ page }) => {
   await captureScreen(page, 'availability/holiday-country', 'Albania');
   await getField(page, 'Search countries').fill('germ');
   await getControl(page, 'Germany').click();
-  await getControl(page, /^Dates that it closes/).click();
+  await getControl(page, /^Holiday dates/).click();
   await getControl(page, 'Open on Good Friday').click();
   await captureScreen(page, 'availability/holiday-dates', 'Good Friday');
   await getControl(page, 'Close').click();
   await page.getByText('Used by', { exact: true }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'availability/editor-end', 'Dates that it closes');
+  await captureScreen(page, 'availability/editor-end', 'Holiday dates');
 });
 
 test('closing booked time', async ({ page }) => {
   const account = await server.createAccount();
   const meetingType = await createMeetingType(account);
   await createBooking(server, meetingType, server.getNextMondayAt('10:00'));
-  await createBooking(server, meetingType, server.getNextMondayAt('15:00'), { name: 'Daniel Reyes', email: 'd@example.com' });
+  await createBooking(server, meetingType, server.getNextMondayAt('15:00'), {
+    name: 'Daniel Reyes',
+    email: 'd@example.com',
+  });
   await openApp(page, account, '/availability');
   await getControl(page, /^Global schedule/).click();
   await getControl(page, 'Monday', 'switch').click();
@@ -76,7 +79,12 @@ test('long names on a small phone', async ({ page, context }) => {
     { start: '18:00', end: '24:00' },
   ];
   await account.call(endpoints.createSchedule, {
-    body: { name: LONG_NAME, timeZone: 'America/Argentina/Buenos_Aires', weekly: { 1: ranges, 6: ranges }, holidayCountry: 'ATA' },
+    body: {
+      name: LONG_NAME,
+      timeZone: 'America/Argentina/Buenos_Aires',
+      weekly: { 1: ranges, 6: ranges },
+      holidayCountry: 'ATA',
+    },
   });
   await addFeed(account, 'login');
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
@@ -90,6 +98,28 @@ test('long names on a small phone', async ({ page, context }) => {
   await getControl(page, 'Cancel').click();
   await context.setOffline(true);
   await captureScreen(page, 'availability/overview-offline', 'Offline');
+});
+
+test.describe('12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('new schedule in an organization', async ({ page }) => {
+    await openApp(page, await server.signInToDemoAccount(), '/schedules/new');
+    await getControl(page, 'Add hours on Monday').click();
+    await getControl(page, /^Monday, 6:00 pm/).click();
+    await getControl(page, /^Start, 6:00 pm/).click();
+    await getField(page, 'Time (HH:mm)').fill('22:00');
+    await getControl(page, 'Set').click();
+    await getControl(page, 'Done').click();
+    await getControl(page, 'Save').click();
+    await captureScreen(page, 'availability/new-schedule', 'Belongs to');
+  });
+});
+
+test('overview that fails to load', async ({ page }) => {
+  await page.route('**/schedules', (route) => route.abort());
+  await openApp(page, await server.createAccount(), '/availability');
+  await captureScreen(page, 'availability/overview-error', 'Retry');
 });
 
 test('reverse calendar', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { createTimeFormatter } from '@repo/time';
 import { groupOverrides, setOverrides } from '../src/features/schedules/date-overrides';
 import { formatPeriod, summarizeWeek } from '../src/features/schedules/schedule-labels';
-import { findNextRange, findRangesError, setRangeTime } from '../src/features/schedules/time-ranges';
+import { findNextRange, findRangesError, getUsualRanges, setRangeTime } from '../src/features/schedules/time-ranges';
 
 const formatter = createTimeFormatter({ timeZone: 'UTC' });
 const MORNING = { start: '09:00', end: '12:00' };
@@ -21,6 +21,10 @@ describe('time ranges', () => {
 
   test('a start after the end moves the end, at most to 24:00', () => {
     expect(setRangeTime(MORNING, 'start', '23:30')).toEqual({ start: '23:30', end: '24:00' });
+  });
+
+  test('the usual hours skip a day whose ranges overlap', () => {
+    expect(getUsualRanges({ 1: [MORNING, MORNING], 2: [MORNING] })).toEqual([MORNING]);
   });
 
   test('an end before the start is an error', () => {

@@ -144,7 +144,7 @@ test('opening a holiday of the chosen country saves an override with the usual h
   await pressButton(/^Close on public holidays/);
   await typeText('Search countries', ' GERM');
   await pressButton('Germany');
-  await pressButton(/^Dates that it closes/);
+  await pressButton(/^Holiday dates/);
   fireEvent.press((await screen.findAllByRole('button', { name: 'Open on Christmas Day' }))[0]);
   await pressButton('Close');
 

@@ -32,7 +32,10 @@ const PROVIDER_OPTIONS = [
 export function FeedAddressHelp(): ReactNode {
   const [provider, setProvider] = useState<keyof typeof STEPS_BY_PROVIDER>('google');
   return (
-    <Section title="Where to find the address" footer="Any other calendar with an iCal (ICS) address works too.">
+    <Section
+      title="Where to find the address"
+      footer="Any calendar with an iCal (ICS) address works. Keep the address private: whoever has it can read the calendar."
+    >
       <SegmentedControl options={PROVIDER_OPTIONS} value={provider} onChange={setProvider} />
       <Card isPadded>
         {STEPS_BY_PROVIDER[provider].map((step, stepIndex) => (

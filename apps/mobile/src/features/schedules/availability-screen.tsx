@@ -36,7 +36,7 @@ export function AvailabilityScreen(): ReactNode {
                 <ListRow
                   icon={CircleQuestionMark}
                   title="Why is a time closed?"
-                  subtitle="See what blocks each time of a day"
+                  subtitle="Check a day, time by time"
                   onPress={() => router.push('/why-closed')}
                 />
               </Card>

@@ -13,8 +13,14 @@ import { Touchable } from '../../ui/touchable';
 import { useNow } from '../../ui/use-now';
 import { groupOverrides } from './date-overrides';
 import { openSchedule } from './navigation';
-import { formatDayHours, formatUsage, summarizeWeek } from './schedule-labels';
+import { useHolidaysQuery } from './queries';
+import { formatHours, formatUsage, summarizeWeek } from './schedule-labels';
 import { WeekChart } from './week-chart';
+
+function HolidayBadge({ countryCode }: { countryCode: string }): ReactNode {
+  const hasMissingYears = Boolean(useHolidaysQuery(countryCode).data?.missingYears.length);
+  return hasMissingYears ? <Badge tone="warning" label="Holidays not applied" /> : <Badge label="Closed on holidays" />;
+}
 
 export function ScheduleCard({ schedule }: { schedule: Schedule }): ReactNode {
   const { id, name, isGlobal, timeZone, weekly, overrides, holidayCountry } = schedule;
@@ -26,7 +32,7 @@ export function ScheduleCard({ schedule }: { schedule: Schedule }): ReactNode {
   const subtitle = `${formatTimeZone(now, timeZone)} · ${formatUsage(schedule)}`;
   const summaryLines = summarizeWeek(weekly, firstWeekday, formatter).map(({ label, ranges }) => ({
     label,
-    hours: formatDayHours(ranges, formatter),
+    hours: ranges.map((range) => formatHours(range, formatter)).join('\n'),
   }));
 
   return (
@@ -65,7 +71,7 @@ export function ScheduleCard({ schedule }: { schedule: Schedule }): ReactNode {
         {(overrideCount > 0 || holidayCountry) && (
           <Row gap="sm" isWrapping>
             {overrideCount > 0 && <Badge label={formatCount(overrideCount, 'date override')} />}
-            {holidayCountry && <Badge label="Closed on holidays" />}
+            {holidayCountry && <HolidayBadge countryCode={holidayCountry} />}
           </Row>
         )}
       </Card>

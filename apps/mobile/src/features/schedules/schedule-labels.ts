@@ -13,6 +13,15 @@ export function formatDayHours(ranges: TimeRange[], formatter: TimeFormatter): s
   return ranges.map((range) => formatHours(range, formatter)).join(', ') || 'Closed';
 }
 
+/** The `ListRow` texts for a day's hours. Several ranges need the width of the subtitle. */
+export function describeDayHours(
+  ranges: TimeRange[],
+  formatter: TimeFormatter,
+): { subtitle: string } | { value: string } {
+  const hours = formatDayHours(ranges, formatter);
+  return ranges.length > 1 ? { subtitle: hours } : { value: hours };
+}
+
 /** "Thu 18 Mar" or "5 Apr – 9 Apr", with years when it ends outside the year of `today`. */
 export function formatPeriod({ startDate, endDate }: DateRange, today: string, { formatDate }: TimeFormatter): string {
   const isThisYear = endDate.slice(0, 4) === today.slice(0, 4);

@@ -52,7 +52,8 @@ export function findRangesError(ranges: TimeRange[]): string | undefined {
   return v.safeParse(scheduleHoursSchema.entries.weekly.value, ranges).issues?.[0].message;
 }
 
-/** Returns the hours of the first open weekday. */
-export function getUsualRanges(weekly: WeeklyHours): TimeRange[] {
-  return Object.values(weekly).find((ranges) => ranges.length > 0) ?? DEFAULT_RANGES;
+/** Returns the hours of `preferredWeekday`, or else of the first weekday that is open and has no error. */
+export function getUsualRanges(weekly: WeeklyHours, preferredWeekday = 1): TimeRange[] {
+  const candidates = [weekly[preferredWeekday] ?? [], ...Object.values(weekly)];
+  return candidates.find((ranges) => ranges.length > 0 && !findRangesError(ranges)) ?? DEFAULT_RANGES;
 }

@@ -13,8 +13,10 @@ import type { AffectedBookingsPrompt } from './use-schedule-form';
 export function AffectedBookingsSheet({ items, totalCount, onAnswer }: AffectedBookingsPrompt): ReactNode {
   const { formatDateTime } = useViewerTimeFormatter();
   return (
-    <Sheet title={`${formatCount(totalCount, 'booking')} in the time you’re closing`} onClose={() => onAnswer(false)}>
-      <Text color="textMuted">Nothing is cancelled. You can reschedule or cancel bookings from your Agenda.</Text>
+    <Sheet title={`This time has ${formatCount(totalCount, 'booking')}`} onClose={() => onAnswer(false)}>
+      <Text color="textMuted">
+        Closing it stops new bookings and cancels nothing. You can reschedule or cancel from your Agenda.
+      </Text>
       <Card>
         {items.map((booking) => (
           <ListRow

@@ -7,7 +7,7 @@ import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { SelectionMark } from '../../../ui/selection-mark';
 import { Sheet } from '../../../ui/sheet';
-import { formatDayHours } from '../schedule-labels';
+import { describeDayHours } from '../schedule-labels';
 import type { WeeklyHours } from '../time-ranges';
 
 interface CopyHoursSheetProps {
@@ -47,7 +47,7 @@ export function CopyHoursSheet({ sourceWeekday, weekly, onChange, onClose }: Cop
             aria-checked={targetWeekdays.includes(weekday)}
             leading={<SelectionMark isSelected={targetWeekdays.includes(weekday)} />}
             title={formatter.formatWeekday(weekday, 'weekday')}
-            value={formatDayHours(weekly[weekday] ?? [], formatter)}
+            {...describeDayHours(weekly[weekday] ?? [], formatter)}
             trailing={null}
             onPress={() => toggleWeekday(weekday)}
           />

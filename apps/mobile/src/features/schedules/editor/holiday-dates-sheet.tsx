@@ -11,15 +11,11 @@ import { Text } from '../../../ui/text';
 import { removeOverrides, setOverrides } from '../date-overrides';
 import { useHolidaysQuery } from '../queries';
 import { formatDayHours, formatPeriod } from '../schedule-labels';
-import type { WeeklyHours } from '../time-ranges';
+import { getUsualRanges } from '../time-ranges';
 import type { OverridesProps } from './override-sheet';
 
 const ATTRIBUTION =
   'National holidays only. Adapted from date-holidays (github.com/commenthol/date-holidays) and Wikipedia, under CC BY-SA 4.0.';
-
-export interface HolidayHoursProps extends OverridesProps {
-  weekly: WeeklyHours;
-}
 
 function HolidayRow({
   holiday: { date, name },
@@ -27,17 +23,15 @@ function HolidayRow({
   onChange,
   today,
   weekly,
-  usualRanges,
-}: HolidayHoursProps & { holiday: HolidayList['items'][number] }): ReactNode {
+}: OverridesProps & { holiday: HolidayList['items'][number] }): ReactNode {
   const formatter = useTimeFormatter();
   const dates = { startDate: date, endDate: date };
   const ranges = overrides.find((override) => override.date === date)?.ranges ?? [];
-  const weekdayRanges = weekly[getWeekday(date)] ?? [];
   const isOpen = ranges.length > 0;
-  const label = isOpen ? 'Close' : 'Open';
+  const label = isOpen ? 'Close again' : 'Open';
 
   function toggleHoliday(): void {
-    const openRanges = weekdayRanges.length > 0 ? weekdayRanges : usualRanges;
+    const openRanges = getUsualRanges(weekly, getWeekday(date));
     onChange(isOpen ? removeOverrides(overrides, dates) : setOverrides(overrides, { ...dates, ranges: openRanges }));
   }
 
@@ -62,7 +56,7 @@ export function HolidayDatesSheet({
   countryCode,
   onClose,
   ...props
-}: HolidayHoursProps & { countryCode: string; onClose: () => void }): ReactNode {
+}: OverridesProps & { countryCode: string; onClose: () => void }): ReactNode {
   const query = useHolidaysQuery(countryCode);
   return (
     <Sheet title="Holidays in the next year" onClose={onClose}>

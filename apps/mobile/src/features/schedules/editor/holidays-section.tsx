@@ -1,4 +1,3 @@
-import { formatCount } from '@repo/time';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../../ui/banner';
@@ -6,9 +5,10 @@ import { Card, Section } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { useHolidayCountriesQuery, useHolidaysQuery } from '../queries';
 import { HolidayCountrySheet } from './holiday-country-sheet';
-import { HolidayDatesSheet, type HolidayHoursProps } from './holiday-dates-sheet';
+import { HolidayDatesSheet } from './holiday-dates-sheet';
+import type { OverridesProps } from './override-sheet';
 
-interface HolidaysSectionProps extends HolidayHoursProps {
+interface HolidaysSectionProps extends OverridesProps {
   countryCode: string | null;
   onChangeCountry: (countryCode: string | null) => void;
 }
@@ -31,8 +31,8 @@ export function HolidaysSection({ countryCode, onChangeCountry, ...props }: Holi
         />
         {countryCode && (
           <ListRow
-            title="Dates that it closes"
-            value={closedHolidays && formatCount(closedHolidays.length, 'date')}
+            title="Holiday dates"
+            value={closedHolidays && `${closedHolidays.length} closed`}
             onPress={() => setOpenSheet('dates')}
           />
         )}

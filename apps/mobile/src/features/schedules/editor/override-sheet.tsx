@@ -1,5 +1,5 @@
 import { LIMITS } from '@repo/contracts';
-import { formatCount } from '@repo/time';
+import { formatCount, getWeekday } from '@repo/time';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { useTimeFormatter } from '../../../device/use-time-formatter';
@@ -11,7 +11,7 @@ import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { removeOverrides, setOverrides, type DateOverride, type OverridePeriod } from '../date-overrides';
 import { formatPeriod } from '../schedule-labels';
-import { findRangesError, sortRanges, type TimeRange } from '../time-ranges';
+import { findRangesError, getUsualRanges, sortRanges, type WeeklyHours } from '../time-ranges';
 import { TimeRangesEditor } from './time-ranges-editor';
 
 const IS_CLOSED_OPTIONS = [
@@ -24,7 +24,7 @@ export interface OverridesProps {
   onChange: (overrides: DateOverride[]) => void;
   /** In the schedule's time zone. */
   today: string;
-  usualRanges: TimeRange[];
+  weekly: WeeklyHours;
 }
 
 interface OverrideSheetProps extends OverridesProps {
@@ -33,14 +33,7 @@ interface OverrideSheetProps extends OverridesProps {
   onClose: () => void;
 }
 
-export function OverrideSheet({
-  overrides,
-  onChange,
-  today,
-  usualRanges,
-  period,
-  onClose,
-}: OverrideSheetProps): ReactNode {
+export function OverrideSheet({ overrides, onChange, today, weekly, period, onClose }: OverrideSheetProps): ReactNode {
   const formatter = useTimeFormatter();
   const [dates, setDates] = useState<DateRange>(period ?? { startDate: today, endDate: today });
   const [ranges, setRanges] = useState(period?.ranges ?? []);
@@ -62,7 +55,9 @@ export function OverrideSheet({
       <SegmentedControl
         options={IS_CLOSED_OPTIONS}
         value={isClosed}
-        onChange={(shouldClose) => shouldClose !== isClosed && setRanges(shouldClose ? [] : usualRanges)}
+        onChange={(shouldClose) =>
+          shouldClose !== isClosed && setRanges(shouldClose ? [] : getUsualRanges(weekly, getWeekday(dates.startDate)))
+        }
       />
       {!isClosed && <TimeRangesEditor ranges={ranges} onChange={setRanges} />}
       {replacedDateCount > 0 && (

@@ -5,7 +5,7 @@ import { Card, Section } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { groupOverrides, type OverridePeriod } from '../date-overrides';
-import { formatDayHours, formatPeriod } from '../schedule-labels';
+import { describeDayHours, formatPeriod } from '../schedule-labels';
 import { OverrideSheet, type OverridesProps } from './override-sheet';
 
 export function OverridesSection({ error, ...props }: OverridesProps & { error?: string }): ReactNode {
@@ -22,7 +22,7 @@ export function OverridesSection({ error, ...props }: OverridesProps & { error?:
           <ListRow
             key={period.startDate}
             title={formatPeriod(period, props.today, formatter)}
-            value={formatDayHours(period.ranges, formatter)}
+            {...describeDayHours(period.ranges, formatter)}
             onPress={() => setSheet({ period })}
           />
         ))}

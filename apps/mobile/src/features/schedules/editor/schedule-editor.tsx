@@ -14,7 +14,6 @@ import { Text } from '../../../ui/text';
 import { useNow } from '../../../ui/use-now';
 import { useDeleteScheduleMutation, useSchedulesQuery } from '../queries';
 import { formatUsage } from '../schedule-labels';
-import { getUsualRanges } from '../time-ranges';
 import { AffectedBookingsSheet } from './affected-bookings-sheet';
 import { DetailsSection } from './details-section';
 import { HolidaysSection } from './holidays-section';
@@ -31,18 +30,13 @@ function HoursSections({ control }: Pick<ScheduleForm, 'control'>): ReactNode {
     overrides: overrides.value,
     onChange: overrides.onChange,
     today: getLocalDate(useNow(), useWatch({ control, name: 'timeZone' })),
-    usualRanges: getUsualRanges(weekly.value),
+    weekly: weekly.value,
   };
   return (
     <>
       <WeeklyHoursSection weekly={weekly.value} onChange={weekly.onChange} />
       <OverridesSection {...overridesProps} error={fieldState.error?.message} />
-      <HolidaysSection
-        {...overridesProps}
-        weekly={weekly.value}
-        countryCode={country.value}
-        onChangeCountry={country.onChange}
-      />
+      <HolidaysSection {...overridesProps} countryCode={country.value} onChangeCountry={country.onChange} />
     </>
   );
 }
