@@ -31,6 +31,7 @@ const environmentSchema = v.object(
     SECRET_KEY: v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters')),
     SMTP_URL: createUrlSchema('smtp', 'smtps'),
     MAIL_FROM: v.message(emailSchema, 'must be an email address'),
+    BIND_ADDRESS: v.optional(v.pipe(v.string(), v.trim(), v.ip('must be an IP address'))),
     PORT: createCountSchema(4000),
     TRUSTED_PROXY_COUNT: createCountSchema(0),
     LOG_LEVEL: v.optional(
@@ -51,6 +52,8 @@ export interface Config {
   secretKey: string;
   smtpUrl: string;
   mailFrom: string;
+  /** The IP address to listen on. Undefined listens on every interface. */
+  bindAddress: string | undefined;
   port: number;
   trustedProxyCount: number;
   logLevel: string;
@@ -88,6 +91,7 @@ export function parseConfig(environment: Environment): Config {
     secretKey: settings.SECRET_KEY,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    bindAddress: settings.BIND_ADDRESS,
     port: settings.PORT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     logLevel: settings.LOG_LEVEL,

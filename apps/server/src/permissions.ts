@@ -1,6 +1,6 @@
 import { isAdminRole, type Role, type Scope } from '@repo/contracts';
 import type { UserDocument } from './features/auth/collections';
-import { ApiError } from './http/api-error';
+import { ApiError, createValidationError } from './http/api-error';
 
 /** The signed-in caller. `membership` is read on every request, so a removal or demotion applies at once. */
 export interface Actor {
@@ -60,6 +60,18 @@ export function resolveOrgId({ membership }: Actor, scope?: Scope): string | nul
   if (scope === 'organization' && !membership)
     throw new ApiError('forbidden', 'scope=organization requires an active membership');
   return scope === 'personal' ? null : (membership?.orgId ?? null);
+}
+
+export function getRecordScope({ orgId }: Pick<OwnedRecord, 'orgId'>): Scope {
+  return orgId ? 'organization' : 'personal';
+}
+
+/** Returns the `orgId` of `record` after an update. A record moves into the organization, never out of it. */
+export function resolveUpdatedOrgId(actor: Actor, record: Pick<OwnedRecord, 'orgId'>, scope?: Scope): string | null {
+  if (!scope || scope === getRecordScope(record)) return record.orgId;
+  if (scope === 'personal')
+    throw createValidationError({ scope: 'This belongs to the organization and can’t be made personal.' });
+  return resolveOrgId(actor, scope);
 }
 
 /** Guards transferring ownership and deleting the organization. */

@@ -5,7 +5,7 @@ import { startJobRunner } from './jobs/job-runner';
 /** Serves `app` and runs jobs. SIGINT or SIGTERM lets requests and jobs in flight finish, then ends the process. */
 export async function runServer(app: FetchApp, context: Context): Promise<void> {
   const { config, logger } = context;
-  const httpServer = await startHttpServer(app, { port: config.port });
+  const httpServer = await startHttpServer(app, { host: config.bindAddress, port: config.port });
   const jobRunner = startJobRunner(context);
   logger.info({ port: httpServer.port }, 'server started');
 

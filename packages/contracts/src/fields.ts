@@ -10,10 +10,16 @@ export const idParamsSchema = v.object({ id: idSchema });
 export const tokenSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(200));
 export const emptyResponseSchema = v.object({});
 
+/** A lone surrogate has no UTF-8 form, and makes `encodeURIComponent` throw. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(/\p{Cs}/gu, '\uFFFD');
+}
+
 /** Single-line text. Control characters and runs of whitespace become one space. */
 export function createLineSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string('Enter text.'),
+    v.transform(replaceLoneSurrogates),
     v.transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim()),
     v.maxLength(maxLength, `Use at most ${maxLength} characters.`),
   );
@@ -28,6 +34,7 @@ export const nameSchema = v.pipe(createLineSchema(LIMITS.nameLength), v.nonEmpty
 
 export const longTextSchema = v.pipe(
   v.string('Enter text.'),
+  v.transform(replaceLoneSurrogates),
   v.transform((text) =>
     text
       .replace(/\r\n?/g, '\n')

@@ -18,6 +18,9 @@ export const DEFAULT_RATE_LIMITS = {
   PUBLIC_WRITES_PER_EMAIL: { count: 10, windowSec: HOUR_SEC },
   PUBLIC_WRITES_PER_ADDRESS: { count: 60, windowSec: HOUR_SEC },
   EMAIL_RECIPIENTS_PER_USER: { count: 200, windowSec: DAY_SEC },
+  PDF_DOWNLOADS_PER_ADDRESS: { count: 60, windowSec: HOUR_SEC },
+  FEED_ADDITIONS_PER_USER: { count: 20, windowSec: HOUR_SEC },
+  FEED_SYNCS_PER_USER: { count: 30, windowSec: HOUR_SEC },
 };
 
 export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;

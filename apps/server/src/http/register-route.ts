@@ -9,6 +9,7 @@ import {
 import * as v from 'valibot';
 import type { RequestContext, UserContext } from '../context';
 import { authenticateRequest } from '../features/auth/sessions';
+import type { Actor } from '../permissions';
 import { runWithTimeout } from '../timeout';
 import { ApiError, parseInput } from './api-error';
 import type { App, HttpContext } from './app';
@@ -32,6 +33,13 @@ function readJsonBody(http: HttpContext): Promise<unknown> {
   });
 }
 
+/** Has the default timeout on every endpoint, so that one with a long `timeoutMs` also reports an outage quickly. */
+function authenticateWithTimeout(http: HttpContext): Promise<Actor> {
+  return runWithTimeout(LIMITS.requestTimeoutMs, () =>
+    authenticateRequest(http.var.context, http.req.header('Authorization')),
+  );
+}
+
 async function parseRequest(http: HttpContext, { params, query, body }: Endpoint): Promise<object> {
   return {
     params: params && parseInput(params, http.req.param()),
@@ -48,9 +56,7 @@ export function registerRoute<Definition extends Endpoint>(
 ): void {
   app.on(endpoint.method, API_BASE_PATH + endpoint.path, async (http) => {
     const result = await runWithTimeout(endpoint.timeoutMs ?? LIMITS.requestTimeoutMs, async (signal) => {
-      const actor = endpoint.isPublic
-        ? undefined
-        : await authenticateRequest(http.var.context, http.req.header('Authorization'));
+      const actor = endpoint.isPublic ? undefined : await authenticateWithTimeout(http);
       http.set('userId', actor?.user._id);
       const request = await parseRequest(http, endpoint);
       const idempotencyKey = scopeIdempotencyKey(http, http.req.header(IDEMPOTENCY_KEY_HEADER), request);

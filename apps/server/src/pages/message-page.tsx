@@ -8,6 +8,8 @@ interface MessagePageProps {
   tone?: 'accent' | 'warning' | 'neutral';
   title: string;
   message: string;
+  /** CSS that only this page needs. */
+  styles?: string;
 }
 
 /** One centered card: an outcome and what to do next. */
@@ -16,10 +18,11 @@ export function MessagePage({
   tone = 'accent',
   title,
   message,
+  styles,
   children,
 }: PropsWithChildren<MessagePageProps>): JSX.Element {
   return (
-    <Layout title={title}>
+    <Layout title={title} styles={styles}>
       <div class="message">
         <span class={`emblem ${tone}`}>
           <Icon name={icon} />

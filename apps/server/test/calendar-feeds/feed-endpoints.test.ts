@@ -2,8 +2,6 @@ import { calendarFeedInputSchema, endpoints } from '@repo/contracts';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { SAMPLE_FEED_URLS } from '../../dev/sample-feeds';
-import { runTransaction } from '../../src/database/run-transaction';
-import { deleteUserFeeds } from '../../src/features/calendar-feeds/delete-user-feeds';
 import { createUser, insertOrganization } from '../support/factories';
 import { createTestServer } from '../support/test-server';
 import { addFeed, buildFeedText, createHostWithFeed, FEED_URL } from './feed-factories';
@@ -118,11 +116,11 @@ test("an organization's owner cannot list, sync or remove a member's feed", asyn
   expect((await owner.send(endpoints.removeCalendarFeed, request)).status).toBe(404);
 });
 
-test("deleteUserFeeds deletes the feeds, blocks and jobs of one user's account only", async () => {
+test('deleting an account deletes the feeds, blocks and jobs of that user only', async () => {
   const { server, host } = await createHostWithFeed();
   const otherFeed = await addFeed(await createUser(server, { displayName: 'Omar Haddad' }));
 
-  await runTransaction(server, (transaction) => deleteUserFeeds(transaction, host.id));
+  await host.call(endpoints.deleteAccount);
 
   const { calendarFeeds, busyBlocks, jobs } = server.collections;
   expect(await calendarFeeds.distinct('_id')).toEqual([otherFeed.id]);

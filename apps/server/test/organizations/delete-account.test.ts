@@ -180,3 +180,32 @@ test('the job finishes a deletion', async () => {
   expect(emails.filter(({ to }) => to === 'mei@example.com')).toHaveLength(5);
   expect(await findCollectionsContaining(server, [user.id, user.email])).toEqual([]);
 });
+
+test('the text of a deleted user’s current and former handles is in no collection', async () => {
+  const server = await createTestServer();
+  const user = await createUser(server);
+  await user.call(endpoints.updateProfile, { body: { handle: 'lind-therapy' } });
+
+  await user.call(endpoints.deleteAccount);
+
+  expect(await findCollectionsContaining(server, ['sofia', 'lind-therapy'])).toEqual([]);
+});
+
+test('50,000 busy blocks are deleted in batches that the job continues', async () => {
+  const server = await createTestServer();
+  const user = await createUser(server);
+  const blocks = Array.from({ length: 50_000 }, (_, index) => ({
+    feedId: 'feed',
+    userId: user.id,
+    start: new Date(index * HOUR_MS),
+    end: new Date((index + 0.5) * HOUR_MS),
+  }));
+  await server.collections.busyBlocks.insertMany(blocks);
+
+  await sendWithExpiredDeadline(server, () => user.call(endpoints.deleteAccount));
+  const countAfterRequest = await server.collections.busyBlocks.countDocuments();
+  await server.runDueJobs();
+
+  expect(countAfterRequest).toBe(49_500);
+  expect(await findCollectionsContaining(server, [user.id])).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createUser } from '../support/factories';
+import { runAfterNextCall } from '../support/interleaving';
 import { setPassword, startAnotherSession } from '../support/sessions';
 import { createTestServer } from '../support/test-server';
 
@@ -39,6 +40,15 @@ test('a change ends the other sessions and keeps the current one', async () => {
 
   const responses = await Promise.all([user, otherSession].map(({ send }) => send(endpoints.getCurrentUser)));
   expect(responses.map(({ status }) => status)).toEqual([200, 401]);
+});
+
+test('a sign-in that read the old password before a change gets no session', async () => {
+  runAfterNextCall(server.collections.users, 'findOne', () => changePassword('correct horse'));
+
+  const status = await getSignInStatus('correct horse');
+
+  expect(status).toBe(401);
+  expect(await server.collections.sessions.countDocuments()).toBe(1);
 });
 
 test.each([

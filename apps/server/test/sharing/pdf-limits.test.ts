@@ -31,7 +31,7 @@ test('downloads use one worker, and the ninth concurrent one is refused', async 
 test('downloads from one IP address are rate limited', async () => {
   const workerPool = createFakeWorkerPool();
   workerPool.finishTasks();
-  const server = await createTestServer({ workerPool, settings: { RATE_LIMIT_PUBLIC_WRITES_PER_ADDRESS: '1' } });
+  const server = await createTestServer({ workerPool, settings: { RATE_LIMIT_PDF_DOWNLOADS_PER_ADDRESS: '1' } });
   const { link } = await createSharedLink(server);
   await fetchPdf(server, link);
 

@@ -1,11 +1,9 @@
 import jsQR from 'jsqr';
-import { extractLinks, extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { inflateSync } from 'node:zlib';
+import { extractLinks, extractText, getDocumentProxy } from 'unpdf';
 
-// The pdf.js in unpdf needs these two built-ins, which Node 20 lacks.
+// The pdf.js in unpdf needs this global, which Node 20 lacks.
 globalThis.Iterator ??= { prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())) };
-ArrayBuffer.prototype.transferToFixedLength ??= function copyToLength(byteLength) {
-  return this.slice(0, byteLength);
-};
 
 export function fetchPdf(server, link) {
   return fetch(link.pdfUrl.replace(server.config.publicUrl, server.url));
@@ -18,19 +16,17 @@ export async function readPdf(response) {
   return { document, pages, text: pages.join(' '), links: (await extractLinks(document)).links.flat() };
 }
 
-/** pdf.js encodes a square as a moveTo and three lineTo, each with its x and y, and a closePath. */
-const SQUARE_VALUE_COUNT = 13;
-
-/** The QR code is the longest path of the first page, with one unit square per dark module. */
+/** The QR code is the longest filled path in the content streams. It has one unit square, and so one moveTo, per dark module. */
 async function listDarkModules(document) {
-  const { OPS } = await getResolvedPDFJS();
-  const { fnArray, argsArray } = await (await document.getPage(1)).getOperatorList();
-  const paths = argsArray.filter((_, index) => fnArray[index] === OPS.constructPath).map(([, [path]]) => path ?? []);
-  const [path] = paths.sort((first, second) => second.length - first.length);
-  return Array.from({ length: path.length / SQUARE_VALUE_COUNT }, (_, index) => ({
-    x: path[index * SQUARE_VALUE_COUNT + 1],
-    y: path[index * SQUARE_VALUE_COUNT + 2],
-  }));
+  const pdfText = Buffer.from(await document.getData()).toString('latin1');
+  const streams = [...pdfText.matchAll(/\nstream\n(.*?)\nendstream/gs)].map(([, bytes]) =>
+    inflateSync(Buffer.from(bytes, 'latin1')).toString('latin1'),
+  );
+  const paths = streams.flatMap((stream) => stream.split(/^f\*?$/m));
+  const [moveOperations] = paths
+    .map((path) => [...path.matchAll(/^(\d+) (\d+) m$/gm)])
+    .sort((first, second) => second.length - first.length);
+  return moveOperations.map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
 }
 
 export async function decodeQrCode(document) {

@@ -9,6 +9,8 @@ export interface UserDocument {
   handle: string;
   passwordHash: string | null;
   notificationSettings: NotificationSettings;
+  /** Incremented by each sign-in with a password. */
+  version?: number;
   createdAt: Date;
 }
 

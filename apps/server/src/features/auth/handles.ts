@@ -2,6 +2,7 @@ import { createSlug } from '@repo/contracts';
 import { randomInt } from 'node:crypto';
 import type { Context } from '../../context';
 import { createValidationError } from '../../http/api-error';
+import { signValues } from '../../tokens';
 import type { HandleDocument } from './collections';
 
 /** The first path segments that the server uses, or may come to use. */
@@ -24,9 +25,19 @@ export const RESERVED_HANDLES = new Set([
 
 type HandleOwner = Omit<HandleDocument, '_id'>;
 
+/** Matches no profile. */
+const DELETED_PROFILE_ID = 'deleted';
+
+/** The colon cannot occur in a handle. */
+function buildTombstoneId({ config }: Context, handle: string): string {
+  return `${DELETED_PROFILE_ID}:${signValues(config.secretKey, 'deleted-handle', handle)}`;
+}
+
 /** Returns whether `handle` now belongs to `owner`, for whom it may have been reserved already. */
-async function reserveHandle({ collections, session }: Context, owner: HandleOwner, handle: string): Promise<boolean> {
+async function reserveHandle(context: Context, owner: HandleOwner, handle: string): Promise<boolean> {
+  const { collections, session } = context;
   if (RESERVED_HANDLES.has(handle)) return false;
+  if (await collections.handles.findOne({ _id: buildTombstoneId(context, handle) }, { session })) return false;
   const reservation = await collections.handles.findOneAndUpdate(
     { _id: handle },
     { $setOnInsert: owner },
@@ -49,4 +60,19 @@ export async function reserveGeneratedHandle(context: Context, name: string, own
 export async function changeHandle(context: Context, owner: HandleOwner, handle: string): Promise<void> {
   if (!(await reserveHandle(context, owner, handle)))
     throw createValidationError({ handle: 'That link is taken. Try another.' });
+}
+
+/**
+ * Replaces each handle of `userId` by a tombstone that holds only its HMAC, because a handle is usually a name.
+ * The handle stays reserved, so that a printed QR code never leads to a stranger's page.
+ */
+export async function deleteUserHandles(transaction: Context, userId: string): Promise<void> {
+  const { collections, session } = transaction;
+  for (const handle of await collections.handles.distinct('_id', { profileId: userId }, { session })) {
+    await collections.handles.insertOne(
+      { _id: buildTombstoneId(transaction, handle), profileKind: 'user', profileId: DELETED_PROFILE_ID },
+      { session },
+    );
+  }
+  await collections.handles.deleteMany({ profileId: userId }, { session });
 }

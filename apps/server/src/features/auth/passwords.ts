@@ -38,7 +38,16 @@ export async function signInWithPassword(
 ): Promise<SessionTokens> {
   const user = await verifyCredentials(context, email, password);
   if (!user) throw new ApiError('invalid_credentials', 'email and password do not match an account');
-  return createSession(context, user._id);
+  return runTransaction(context, async (transaction) => {
+    // The $inc conflicts with a concurrent `replacePassword`, which would otherwise miss the new session.
+    const { matchedCount } = await transaction.collections.users.updateOne(
+      { _id: user._id, passwordHash: user.passwordHash },
+      { $inc: { version: 1 } },
+      { session: transaction.session },
+    );
+    if (matchedCount === 0) throw new ApiError('invalid_credentials', 'email and password no longer match an account');
+    return createSession(transaction, user._id);
+  });
 }
 
 /** Stores `passwordHash` and ends every session except `keptSessionId`. */

@@ -14,11 +14,11 @@ import { buildSearchPrefixes } from './search-prefixes';
 /** Counts the booking on its type and returns its hosts. Refuses when the type changed after the slot check read it. */
 async function assignHosts(
   { collections, session }: Context,
-  { _id, hostIds, hostMode, kind, active }: MeetingTypeDocument,
+  { _id, orgId, ownerId, hostIds, hostMode, kind, active }: MeetingTypeDocument,
   slot: FreeSlot,
 ): Promise<string[]> {
   const current = await collections.meetingTypes.findOneAndUpdate(
-    { _id, hostIds, kind, active },
+    { _id, orgId, ownerId, hostIds, kind, active },
     { $inc: { bookingCount: 1 } },
     { session, returnDocument: 'after' },
   );

@@ -8,7 +8,7 @@ import type { BookingActor, BookingDocument } from './collections';
 import { listNoticesForEveryone } from './emails/notice-requests';
 import { findMeetingTypeOf, loadUpcomingBooking, loadVisibleBooking } from './get-booking';
 import { scheduleReminders } from './reminders';
-import { findRecordedBookingId, reserveSlot } from './reserve-slot';
+import { findRecordedBookingId, lockHosts, reserveSlot } from './reserve-slot';
 import { saveBookingChange } from './save-booking-change';
 
 export interface BookingMove {
@@ -59,7 +59,8 @@ export async function rescheduleBooking(
 ): Promise<void> {
   const { idempotencyKey, actor } = context;
   const booking = await loadVisibleBooking(context, bookingId);
-  if (await findRecordedBookingId(context, idempotencyKey)) return;
+  // The write to the locks waits until a majority of the replica set has the first result.
+  if (await findRecordedBookingId(context, idempotencyKey)) return lockHosts(context, booking.hostIds);
   assertUpcoming(context, booking);
   assertVersion(booking, version);
   if (Date.parse(start) === booking.start.getTime())

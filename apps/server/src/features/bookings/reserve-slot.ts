@@ -89,9 +89,9 @@ export function reserveSlot(context: Context, reservation: SlotReservation): Pro
   // An open transaction may hold a host lock that the head of the queue waits for, so it must not join the queue.
   if (context.session) return commitReservation(context, reservation);
   return runInHostQueue(context, reservation.criteria.hostIds, async () => {
-    // Refuses a taken slot without the cost of a transaction.
-    const check = await checkReservation(context, reservation);
-    if ('recordedBookingId' in check) return check.recordedBookingId;
+    // Refuses a taken slot without the cost of a transaction. A repeat still runs one, because only its commit
+    // proves that a majority of the replica set has the first result.
+    await checkReservation(context, reservation);
     return runTransaction(context, (transaction) => commitReservation(transaction, reservation));
   });
 }

@@ -3,12 +3,13 @@ import type { UserContext } from '../../context';
 import { createId } from '../../database/create-id';
 import { runTransaction } from '../../database/run-transaction';
 import { ApiError, createValidationError } from '../../http/api-error';
+import { consumeRateLimits } from '../../http/rate-limits';
 import { signValues } from '../../tokens';
 import { lockHosts } from '../bookings/reserve-slot';
 import type { CalendarFeedDocument } from './collections';
 import { encryptFeedUrl } from './feed-url-encryption';
 import { enqueueFeedSync } from './jobs';
-import { syncCalendarFeed } from './sync-calendar-feed';
+import { syncAndPresentFeed } from './sync-calendar-feed';
 
 function buildFeed({ actor, config, clock }: UserContext, url: string): CalendarFeedDocument {
   return {
@@ -44,7 +45,8 @@ async function insertFeed(transaction: UserContext, feed: CalendarFeedDocument):
 }
 
 export async function addCalendarFeed(context: UserContext, { url }: CalendarFeedInput): Promise<CalendarFeed> {
+  await consumeRateLimits(context, { FEED_ADDITIONS_PER_USER: context.actor.user._id });
   const feed = buildFeed(context, url);
   await runTransaction(context, (transaction) => insertFeed(transaction, feed));
-  return syncCalendarFeed(context, feed._id);
+  return syncAndPresentFeed(context, feed._id);
 }

@@ -1,8 +1,15 @@
 import type { UserContext } from '../../context';
-import { ApiError } from '../../http/api-error';
-import { deleteFeed } from './delete-feed';
+import { runTransaction } from '../../database/run-transaction';
+import { requireFound } from '../../http/api-error';
+import { deleteJob } from '../../jobs/job-definition';
+import { replaceBusyBlocks } from './replace-busy-blocks';
 
-export async function removeCalendarFeed(context: UserContext, feedId: string): Promise<void> {
-  const isDeleted = await deleteFeed(context, context.actor.user._id, feedId);
-  if (!isDeleted) throw new ApiError('not_found', 'calendar feed not found');
+/** Deletes the feed with its busy blocks and sync job. */
+export function removeCalendarFeed(context: UserContext, feedId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { collections, session, actor } = transaction;
+    const feed = await collections.calendarFeeds.findOneAndDelete({ _id: feedId, userId: actor.user._id }, { session });
+    await replaceBusyBlocks(transaction, requireFound(feed, 'calendar feed'), []);
+    await deleteJob(transaction, feedId);
+  });
 }

@@ -1,8 +1,8 @@
 import type { Client, ClientSummary } from '@repo/contracts';
 import type { UserContext } from '../../context';
+import { getRecordScope } from '../../permissions';
 import type { ClientDocument } from './collections';
 import { loadBookingStatistics, type BookingStatistics } from './load-booking-statistics';
-import { getRecordScope } from './record-scope';
 
 export type ListedClient = Omit<ClientDocument, 'ownerId' | 'notes' | 'createdAt'>;
 

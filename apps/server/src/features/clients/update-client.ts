@@ -1,9 +1,9 @@
 import { buildClientSearchText, type Client, type ClientInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
+import { resolveUpdatedOrgId } from '../../permissions';
 import { loadVisibleClient } from './load-client';
 import { presentClient } from './present-clients';
-import { resolveUpdatedOrgId } from './record-scope';
 import { reserveClientEmail } from './unique-email';
 
 export async function updateClient(context: UserContext, clientId: string, input: ClientInput): Promise<Client> {

@@ -1,6 +1,7 @@
 import type { MeetingType, MeetingTypeInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { createId } from '../../database/create-id';
+import { lockSchedule } from '../schedules/lock-schedule';
 import type { MeetingTypeDocument } from './collections';
 import { presentMeetingType } from './present-meeting-types';
 import { createDefaultHosting } from './resolve-hosting';
@@ -27,6 +28,7 @@ export async function insertMeetingType(
     lastAssignments: {},
     createdAt: clock.getNow(),
   };
+  if (settings.scheduleId) await lockSchedule(context, settings.scheduleId);
   await collections.meetingTypes.insertOne(meetingType, { session }).catch(rethrowSlugConflict);
   return meetingType;
 }

@@ -1,5 +1,6 @@
 import type { MeetingType } from '@repo/contracts';
 import type { UserContext } from '../../context';
+import { lockSchedule } from '../schedules/lock-schedule';
 import type { MeetingTypeDocument } from './collections';
 import { loadEditableMeetingType } from './load-meeting-type';
 import { presentMeetingType } from './present-meeting-types';
@@ -24,6 +25,7 @@ export async function editMeetingType(
     const { collections, session } = transaction;
     const stored = await loadEditableMeetingType(transaction, meetingTypeId);
     const changes = await computeChanges(stored, transaction);
+    if (changes.scheduleId) await lockSchedule(transaction, changes.scheduleId);
     await collections.meetingTypes
       .updateOne({ _id: meetingTypeId }, { $set: changes }, { session })
       .catch(rethrowSlugConflict);

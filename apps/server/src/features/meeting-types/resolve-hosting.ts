@@ -1,8 +1,12 @@
 import type { MeetingTypeInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { createValidationError } from '../../http/api-error';
-import { assertOrganizationAdmin, buildOwnerVisibilityFilter, resolveOrgId } from '../../permissions';
-import { resolveUpdatedOrgId } from '../clients/record-scope';
+import {
+  assertOrganizationAdmin,
+  buildOwnerVisibilityFilter,
+  resolveOrgId,
+  resolveUpdatedOrgId,
+} from '../../permissions';
 import type { MeetingTypeDocument } from './collections';
 
 /** Whose calendars and which schedule a meeting type uses. */

@@ -38,7 +38,7 @@ export function sequenceSteps<Input>(steps: BatchStep<Input>[]): BatchStep<Input
 }
 
 /** Applies `write` to a filter for one batch of the matches of `filter`. After `write`, they must no longer match. */
-async function writeBatch<Document extends { _id: string }>(
+async function writeBatch<Document extends object>(
   collection: Collection<Document>,
   filter: Filter<Document>,
   write: (batchFilter: Filter<Document>) => Promise<unknown>,
@@ -49,7 +49,7 @@ async function writeBatch<Document extends { _id: string }>(
   return true;
 }
 
-export function updateBatch<Document extends { _id: string }>(
+export function updateBatch<Document extends object>(
   collection: Collection<Document>,
   filter: NoInfer<Filter<Document>>,
   update: NoInfer<UpdateFilter<Document>> | object[],
@@ -57,7 +57,7 @@ export function updateBatch<Document extends { _id: string }>(
   return writeBatch(collection, filter, (batchFilter) => collection.updateMany(batchFilter, update, { hint: '_id_' }));
 }
 
-export function deleteBatch<Document extends { _id: string }>(
+export function deleteBatch<Document extends object>(
   collection: Collection<Document>,
   filter: NoInfer<Filter<Document>>,
 ): Promise<boolean> {

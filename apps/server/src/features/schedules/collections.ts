@@ -10,6 +10,8 @@ export interface ScheduleDocument extends Omit<SlotSchedule, 'holidayDates'> {
   isGlobal: boolean;
   /** ISO 3166 alpha-3. */
   holidayCountry: string | null;
+  /** Incremented by `lockSchedule`. */
+  version?: number;
 }
 
 export const INDEXES: Record<'schedules', IndexDescription[]> = {

@@ -1,8 +1,7 @@
 import type { Schedule } from '@repo/contracts';
 import { listWeekdays } from '@repo/time';
 import type { UserContext } from '../../context';
-import { buildHostVisibilityFilter } from '../../permissions';
-import { getRecordScope } from '../clients/record-scope';
+import { buildHostVisibilityFilter, getRecordScope } from '../../permissions';
 import type { MeetingTypeDocument } from '../meeting-types/collections';
 import type { ScheduleDocument } from './collections';
 

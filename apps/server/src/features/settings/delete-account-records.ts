@@ -1,13 +1,10 @@
 import type { Context } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
-import { PermanentJobError } from '../../jobs/job-definition';
-import { deleteUserFeeds } from '../calendar-feeds/delete-user-feeds';
+import { deleteJob, PermanentJobError } from '../../jobs/job-definition';
+import { deleteUserHandles } from '../auth/handles';
 import { defineBatchJob, deleteBatch, sequenceSteps, updateBatch } from '../organizations/batch-job';
 import { releaseNextBooking } from '../organizations/release-bookings';
 import { transferRecordsJob } from '../organizations/transfer-records';
-
-/** Matches no profile. A deleted user's handles stay reserved, so a printed QR code never leads to a stranger's page. */
-const DELETED_PROFILE_ID = 'deleted';
 
 interface Account {
   userId: string;
@@ -45,6 +42,16 @@ function deleteNextMeetingType(context: Context, { userId }: Account): Promise<b
   });
 }
 
+/** Precedes the deletion of the busy blocks, so that no sync writes them again. They are too many for one transaction. */
+function deleteNextFeed(context: Context, { userId }: Account): Promise<boolean> {
+  return runTransaction(context, async (transaction) => {
+    const { collections, session } = transaction;
+    const feed = await collections.calendarFeeds.findOneAndDelete({ userId }, { session });
+    if (feed) await deleteJob(transaction, feed._id);
+    return feed !== null;
+  });
+}
+
 /** A personal booking has another host only if it came from a deleted organization. It then stays with that host. */
 const deleteBookingBatch = sequenceSteps<Account>([
   (context, { userId }) => releaseNextBooking(context, { orgId: null, userId, actorId: userId, reassignToId: null }),
@@ -69,14 +76,9 @@ function deleteUser(context: Context, account: Account): Promise<boolean> {
     const { deletedCount } = await collections.users.deleteOne({ _id: userId }, { session });
     if (deletedCount === 0) return false;
     await deleteAccountAccess(transaction, account);
-    await deleteUserFeeds(transaction, userId);
     await collections.schedules.deleteMany({ ownerId: userId, orgId: null }, { session });
     await collections.hostLocks.deleteOne({ _id: userId }, { session });
-    await collections.handles.updateMany(
-      { profileId: userId },
-      { $set: { profileId: DELETED_PROFILE_ID } },
-      { session },
-    );
+    await deleteUserHandles(transaction, userId);
     return true;
   });
 }
@@ -88,6 +90,8 @@ export const deleteAccountJob = defineBatchJob<Account>(
     deleteNextMeetingType,
     deleteBookingBatch,
     ({ collections }, { userId }) => deleteBatch(collections.clients, { ownerId: userId, orgId: null }),
+    deleteNextFeed,
+    ({ collections }, { userId }) => deleteBatch(collections.busyBlocks, { userId }),
     deleteUser,
   ]),
 );

@@ -1,6 +1,8 @@
+import { LIMITS } from '@repo/contracts';
 import type { RequestContext } from '../../context';
 import type { HttpContext } from '../../http/app';
 import { consumeRateLimits } from '../../http/rate-limits';
+import { runWithTimeout } from '../../timeout';
 import type { PdfRenderQueue } from './pdf-render-queue';
 import { resolveShareLink } from './resolve-share-link';
 import { buildPdfFileName } from './share-link-urls';
@@ -15,9 +17,11 @@ export async function sendSharePdf(
   http: HttpContext,
   renderPdf: PdfRenderQueue,
 ): Promise<Response> {
-  const { link, meetingType, profile } = await resolveShareLink(context, http.req.param('token'));
-  // The prefix gives downloads their own counter, so that they do not use up the address's bookings.
-  await consumeRateLimits(context, { PUBLIC_WRITES_PER_ADDRESS: `pdf:${context.clientAddress}` });
+  // The first read has the default timeout, so that a database outage is reported quickly.
+  const { link, meetingType, profile } = await runWithTimeout(LIMITS.requestTimeoutMs, () =>
+    resolveShareLink(context, http.req.param('token')),
+  );
+  await consumeRateLimits(context, { PDF_DOWNLOADS_PER_ADDRESS: context.clientAddress });
   const slots = await listSharedSlots(context, meetingType, getSharedInterval(link));
   assertHasSlots(slots);
 

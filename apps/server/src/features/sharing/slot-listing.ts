@@ -73,8 +73,8 @@ export function buildSlotListing(context: Context, source: ListingSource, limits
   const url = buildShareUrl(context, link);
   const pageQuery = { tz: timeZone, clock: formatClockParameter(uses24HourClock) };
 
+  /** Opens the booking form, or the voting page with `start` preselected. */
   function buildSlotUrl(start: number): string {
-    if (isPoll) return appendQuery(url, pageQuery);
     return appendQuery(`${url}/book`, { start: new Date(start).toISOString(), ...pageQuery });
   }
 

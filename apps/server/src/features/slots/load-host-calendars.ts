@@ -1,8 +1,9 @@
 import { countTakenSeats, LIMITS } from '@repo/contracts';
-import type { Buffers, Interval, SlotInput, SlotSchedule } from '@repo/scheduling';
-import { DAY_MS, MINUTE_MS } from '@repo/time';
+import type { Buffers, Interval, SlotInput } from '@repo/scheduling';
+import { MINUTE_MS } from '@repo/time';
 import type { Context } from '../../context';
 import { ACTIVE_STATUS_FILTER, type BookingDocument } from '../bookings/collections';
+import { addHolidayDates } from '../schedules/add-holiday-dates';
 import type { ScheduleDocument } from '../schedules/collections';
 import type { SlotCriteria } from './slot-criteria';
 
@@ -74,24 +75,6 @@ function loadSchedules(
 ): Promise<ScheduleDocument[]> {
   const filter = scheduleId ? { _id: scheduleId } : { ownerId: { $in: hostIds }, isGlobal: true };
   return collections.schedules.find(filter, { session }).toArray();
-}
-
-function addHolidayDates(
-  { holidaySource }: Context,
-  schedule: ScheduleDocument,
-  { start, end }: Interval,
-): SlotSchedule {
-  const holidayDates: string[] = [];
-  // Two days of margin cover the zone's offset and a slot that crosses midnight.
-  const lastYear = new Date(end + 2 * DAY_MS).getUTCFullYear();
-  for (
-    let year = new Date(start - 2 * DAY_MS).getUTCFullYear();
-    schedule.holidayCountry && year <= lastYear;
-    year += 1
-  ) {
-    holidayDates.push(...(holidaySource.listHolidays(schedule.holidayCountry, year) ?? []).map(({ date }) => date));
-  }
-  return { ...schedule, holidayDates };
 }
 
 /** Returns one calendar for collective hosts, or one for each round-robin host. */

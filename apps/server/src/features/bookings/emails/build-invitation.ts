@@ -12,6 +12,11 @@ const ATTENDEE_STATUSES = {
   declined: ICalAttendeeStatus.DECLINED,
 };
 
+/** An iCalendar parameter cannot hold a double quote. ical-generator writes `\"`, which ends the value early. */
+function formatCommonName(name: string): string {
+  return name.replaceAll('"', "'");
+}
+
 /**
  * The organizer is the sender's address, because calendars ignore an invitation that its recipient organizes.
  * The event has no manage link, because calendars are often shared.
@@ -34,8 +39,10 @@ export function buildInvitation(
     status: isCancellation ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     summary: formatNoticeTitle(notice),
     location: isCancellation ? null : formatLocation(meeting.location),
-    organizer: { name: formatNames(meeting.hostNames) || PRODUCT_NAME, email: config.mailFrom },
-    attendees: [{ name: recipient.name, email: recipient.email, status: attendeeStatus, rsvp: false }],
+    organizer: { name: formatCommonName(formatNames(meeting.hostNames) || PRODUCT_NAME), email: config.mailFrom },
+    attendees: [
+      { name: formatCommonName(recipient.name), email: recipient.email, status: attendeeStatus, rsvp: false },
+    ],
   });
   return { method, content: calendar.toString() };
 }

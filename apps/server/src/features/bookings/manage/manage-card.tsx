@@ -1,5 +1,4 @@
 import { formatLocation, isHttpUrl } from '@repo/contracts';
-import { raw } from 'hono/html';
 import type { PropsWithChildren } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { MessagePage } from '../../../pages/message-page';
@@ -21,8 +20,7 @@ export type CardHeader = Pick<Parameters<typeof MessagePage>[0], 'icon' | 'tone'
 
 export function ManageCard({ children, ...header }: PropsWithChildren<CardHeader>): JSX.Element {
   return (
-    <MessagePage {...header}>
-      <style>{raw(MANAGE_STYLES)}</style>
+    <MessagePage {...header} styles={MANAGE_STYLES}>
       {children}
     </MessagePage>
   );
