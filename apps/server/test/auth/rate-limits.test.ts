@@ -1,5 +1,6 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
+import { countStatuses } from '../support/count-values';
 import { createUser } from '../support/factories';
 import { setPassword } from '../support/sessions';
 import { createTestServer, startServerInstance } from '../support/test-server';
@@ -10,16 +11,6 @@ async function requestCode(server, email, headers) {
 
 async function signIn(server, email, password = 'wrong password') {
   return (await server.send(endpoints.signInWithPassword, { body: { email, password } })).status;
-}
-
-/** Sends one request after another, and returns how many got each status. */
-async function countStatuses(requestCount, sendRequest) {
-  const counts = {};
-  for (let index = 0; index < requestCount; index += 1) {
-    const status = await sendRequest(index);
-    counts[status] = (counts[status] ?? 0) + 1;
-  }
-  return counts;
 }
 
 test('one IP address may request 60 codes in an hour', async () => {

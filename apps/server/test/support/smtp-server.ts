@@ -2,8 +2,11 @@ import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 
-/** Starts a real SMTP server on loopback. Each entry of `replyCodes` refuses one recipient, in order. */
-export async function startSmtpServer({ replyCodes = [], port = 0 } = {}) {
+/**
+ * Starts a real SMTP server on loopback. Each entry of `replyCodes` refuses one recipient, in order.
+ * With `isStalled`, it reads each message and never acknowledges it.
+ */
+export async function startSmtpServer({ replyCodes = [], port = 0, isStalled = false } = {}) {
   const messages = [];
   const recipientAttempts = [];
   const server = new SMTPServer({
@@ -18,7 +21,7 @@ export async function startSmtpServer({ replyCodes = [], port = 0 } = {}) {
     onData(stream, _session, callback) {
       simpleParser(stream).then((message) => {
         messages.push(message);
-        callback();
+        if (!isStalled) callback();
       }, callback);
     },
   });
