@@ -1,0 +1,141 @@
+import { endpoints } from '@repo/contracts';
+import { screen } from '@testing-library/react-native';
+import { createBookedAccount, getBooking, setBookingState } from './support/bookings';
+import { createBooking, createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
+
+describe('editing', () => {
+  async function submitConflictingEdit() {
+    const { account, id, path } = await createBookedAccount();
+    await renderApp({ account, path });
+    await pressButton('Edit');
+    await typeText('Notes', 'Bring the contract');
+    await account.call(endpoints.editBooking, { params: { id }, body: { title: 'Kickoff' } });
+    await pressButton('Save');
+    await screen.findByText('Their title');
+    return { account, id };
+  }
+
+  test('a conflict shows the other change and keeps the typed notes', async () => {
+    await submitConflictingEdit();
+
+    expect(screen.getByText('Kickoff')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring the contract');
+  });
+
+  test('saving again after a conflict keeps both changes', async () => {
+    const { account, id } = await submitConflictingEdit();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Bring the contract')).toBeOnTheScreen();
+    expect(await getBooking(account, id)).toMatchObject({ title: 'Kickoff', notes: 'Bring the contract' });
+  });
+});
+
+test('a slot that was just taken is explained and leaves the picker', async () => {
+  const { account, meetingType, path } = await createBookedAccount({ timeZone: 'UTC' });
+  await renderApp({ account, path: `${path}/reschedule` });
+  await pressButton('13:00', 'radio');
+  await createBooking(server, meetingType, server.getNextMondayAt('13:00'));
+
+  await pressButton(/^Move to/);
+
+  expect(await screen.findByText('Slot no longer free')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Pick a new time' })).toBeDisabled();
+  expect(screen.queryByRole('radio', { name: '13:00' })).toBeNull();
+});
+
+test('a cancelled booking shows its reason and cannot be edited', async () => {
+  await renderApp(await createBookedAccount());
+  await pressButton('Cancel');
+  await typeText('Reason (optional)', 'I’m ill');
+
+  await pressButton('Cancel meeting');
+
+  expect(await screen.findByText('I’m ill')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Edit|Reschedule)$/ })).toBeNull();
+});
+
+test('a past booking is deleted after a confirmation', async () => {
+  const { account, id, path } = await createBookedAccount();
+  await setBookingState(account, id, 'ended');
+  const device = await renderApp({ account, path });
+
+  await pressButton('Delete booking');
+
+  await screen.findByText('Booking deleted');
+  expect(device.state.confirmations).toMatchObject([{ title: 'Delete this booking?' }]);
+  expect((await account.send(endpoints.getBooking, { params: { id } })).status).toBe(404);
+});
+
+test('Resend delivers an email that failed', async () => {
+  const { account, id, path } = await createBookedAccount();
+  await setBookingState(account, id, 'undelivered');
+  await renderApp({ account, path });
+  await screen.findByText('Not delivered to Mei Tanaka');
+
+  await pressButton('Resend');
+
+  expect(await screen.findByText('Emailed to Mei and Nora')).toBeOnTheScreen();
+});
+
+describe('participants', () => {
+  test('a typed person is added as invited', async () => {
+    await renderApp(await createBookedAccount());
+    await pressButton('Add person');
+    await typeText('Name', 'Tom Becker');
+    await typeText('Email', ' Tom@Example.com ');
+
+    await pressButton('Add');
+
+    expect(await screen.findByRole('button', { name: 'Tom Becker, tom@example.com, invited' })).toBeOnTheScreen();
+  });
+
+  test('a removed participant leaves the list', async () => {
+    const { account, id, path } = await createBookedAccount();
+    await account.call(endpoints.addParticipant, { params: { id }, body: { name: 'Tom Becker' } });
+    await renderApp({ account, path });
+    await pressButton(/^Tom Becker,/);
+
+    await pressButton('Remove from meeting');
+
+    await screen.findByText('Tom Becker removed by Nora Quist');
+    expect(screen.queryByText('Tom Becker')).toBeNull();
+  });
+
+  test('WhatsApp opens a chat with the phone number typed at booking', async () => {
+    const device = await renderApp(await createBookedAccount({ phone: '+1 (202) 555-0123' }));
+    device.state.installedUrlSchemes.push('whatsapp');
+
+    await pressButton('WhatsApp');
+
+    expect(device.state.openedUrls).toEqual(['whatsapp://send?phone=12025550123']);
+  });
+
+  test('without a phone number, Viber offers to add one', async () => {
+    const device = await renderApp(await createBookedAccount());
+    device.state.confirmationAnswer = false;
+
+    await pressButton('Viber');
+
+    expect(device.state.confirmations).toMatchObject([
+      { title: 'No phone number for Mei', confirmLabel: 'Add number' },
+    ]);
+  });
+});
+
+test('an owner reassigns a booking to a free teammate', async () => {
+  const account = await server.createAccount();
+  const teammate = await server.createAccount({ displayName: 'Jonas Berg' });
+  await account.call(endpoints.createOrganization, { body: { name: 'Northlight' } });
+  const invitation = await account.call(endpoints.inviteMember, { body: { email: teammate.email, role: 'member' } });
+  await teammate.call(endpoints.acceptInvitation, { params: { id: invitation.id } });
+  const { id } = await createBooking(server, await createMeetingType(account), server.getNextMondayAt('10:00'));
+  await renderApp({ account, path: `/bookings/${id}` });
+  await pressButton('Reassign from Nora Quist');
+  await pressButton('Jonas Berg, Free at this time', 'radio');
+
+  await pressButton('Reassign to Jonas');
+
+  expect(await screen.findByRole('button', { name: 'Reassign from Jonas Berg' })).toBeOnTheScreen();
+});
