@@ -44,7 +44,7 @@ async function captureScrolledScreen(page, name, text) {
     .getByText(text)
     .filter({ visible: true })
     .last()
-    .evaluate((element) => element.scrollIntoView());
+    .evaluate((element) => element.scrollIntoView({ container: 'nearest' }));
   await captureScreen(page, name, text);
 }
 

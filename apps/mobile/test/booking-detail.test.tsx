@@ -18,7 +18,7 @@ describe('editing', () => {
   test('a conflict shows the other change and keeps the typed notes', async () => {
     await submitConflictingEdit();
 
-    expect(screen.getByText('Kickoff')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue('Kickoff')).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Bring the contract');
   });
 
@@ -112,15 +112,25 @@ describe('participants', () => {
     expect(device.state.openedUrls).toEqual(['whatsapp://send?phone=12025550123']);
   });
 
-  test('without a phone number, Viber offers to add one', async () => {
-    const device = await renderApp(await createBookedAccount());
-    device.state.confirmationAnswer = false;
-
+  test('without a phone number, Viber offers the client’s editor', async () => {
+    await renderApp(await createBookedAccount());
     await pressButton('Viber');
 
-    expect(device.state.confirmations).toMatchObject([
-      { title: 'No phone number for Mei', confirmLabel: 'Add number' },
-    ]);
+    await pressButton('Add number');
+
+    expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('');
+  });
+
+  test('a full group takes another person after its type’s limit is raised', async () => {
+    const account = await server.createAccount();
+    const meetingType = await createMeetingType(account, { kind: 'group', maxParticipants: 2 });
+    const { id } = await createBooking(server, meetingType, server.getNextMondayAt('10:00'));
+    await account.call(endpoints.addParticipant, { params: { id }, body: { name: 'Tom Becker' } });
+    await account.call(endpoints.updateMeetingType, { params: { id: meetingType.id }, body: { maxParticipants: 3 } });
+
+    await renderApp({ account, path: `/bookings/${id}` });
+
+    expect(await screen.findByRole('button', { name: 'Add person' })).toBeEnabled();
   });
 });
 

@@ -1,6 +1,6 @@
 import { bookingEditSchema, endpoints, formatLocation, type Booking } from '@repo/contracts';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/request-error';
 import { Banner } from '../../../ui/banner';
 import { Card, Section } from '../../../ui/card';
@@ -30,19 +30,25 @@ function ConflictNotice({ original, current }: { original: Booking; current: Boo
 export function EditScreen({ booking }: { booking: Booking }): ReactNode {
   const [original] = useState(booking);
   const [hasConflict, setHasConflict] = useState(false);
+  // A refetched version is accepted only after ConflictNotice has shown what it changed.
+  const baseline = hasConflict ? booking : original;
+  const { title, notes, location, version } = baseline;
   const edit = useBookingMutation(endpoints.editBooking, ['bookings']);
   const form = useSchemaForm({
     schema: bookingEditSchema,
-    defaultValues: { title: original.title, notes: original.notes, location: original.location },
+    defaultValues: { title, notes, location },
     async onSubmit(values) {
-      // A version from a background refetch is sent only after ConflictNotice has shown what it changed.
-      const { version } = hasConflict ? booking : original;
       await edit.mutateAsync(
-        { params: { id: booking.id }, body: { ...findChangedFields(original, values), version } },
+        { params: { id: booking.id }, body: { ...findChangedFields(baseline, values), version } },
         { onError: (error) => hasErrorCode(error, 'booking_changed') && setHasConflict(true) },
       );
     },
   });
+
+  const { reset } = form;
+  useEffect(() => {
+    if (hasConflict) reset({ title, notes, location }, { keepDirtyValues: true, keepDirty: true });
+  }, [hasConflict, reset, title, notes, location]);
 
   return (
     <FormScreen title="Edit booking" form={form}>

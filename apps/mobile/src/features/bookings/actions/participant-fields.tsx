@@ -14,6 +14,7 @@ import { EMAIL_INPUT_PROPS } from '../../../ui/text-field';
 import { TimeZoneRow } from '../../../ui/time-zone-row';
 import { useCurrentUser } from '../../auth/current-user';
 import { ClientPickerSheet } from '../../clients/client-picker-sheet';
+import { PhoneCountryRow } from '../../clients/editor/phone-country-row';
 import type { ParticipantForm } from './use-participant-form';
 
 interface ParticipantFieldsProps {
@@ -25,6 +26,8 @@ interface ParticipantFieldsProps {
 function NewPersonFields({ form: { control, setFocus } }: ParticipantFieldsProps): ReactNode {
   const viewerTimeZone = useCurrentUser().timeZone;
   const { field: timeZoneField } = useController({ control, name: 'timeZone' });
+  const { field: countryField } = useController({ control, name: 'phone.country' });
+  const phoneNumber = useWatch({ control, name: 'phone.number' });
   return (
     <Card>
       <FormTextField
@@ -57,6 +60,9 @@ function NewPersonFields({ form: { control, setFocus } }: ParticipantFieldsProps
         placeholder="Optional"
         inputMode="tel"
       />
+      {phoneNumber && !phoneNumber.includes('+') ? (
+        <PhoneCountryRow value={countryField.value} onChange={countryField.onChange} />
+      ) : null}
       <TimeZoneRow value={timeZoneField.value ?? viewerTimeZone} onChange={timeZoneField.onChange} />
     </Card>
   );

@@ -1,12 +1,11 @@
 import type { Participant } from '@repo/contracts';
-import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { runIfOnline } from '../../../api/online';
-import { useDeviceServices } from '../../../device/device-services';
 import { Button, IconButton } from '../../../ui/button';
 import { showToast } from '../../../ui/toast';
-import { MESSENGER_NAMES, MESSENGERS, useOpenMessenger, type Messenger } from '../../clients/use-open-messenger';
+import { useOpenContactUrl } from '../../clients/detail/use-open-contact-url';
+import { openClientEditor } from '../../clients/navigation';
+import { MESSENGER_NAMES, MESSENGERS, useOpenMessenger } from '../../clients/use-open-messenger';
 import { getFirstName } from '../participant-labels';
 
 interface ContactButtonsProps {
@@ -16,22 +15,15 @@ interface ContactButtonsProps {
 
 export function ContactButtons({ participant, canEditClient }: ContactButtonsProps): ReactNode {
   const { clientId, name, email, phoneE164 } = participant;
-  const { confirmAction, openUrl } = useDeviceServices();
+  const { composeEmail } = useOpenContactUrl();
   const openMessenger = useOpenMessenger();
 
-  async function openChat(messenger: Messenger): Promise<void> {
-    if (phoneE164) return openMessenger(messenger, phoneE164);
-    const title = `No phone number for ${getFirstName(name)}`;
-    if (!canEditClient) return showToast({ kind: 'error', title, message: 'They’re not in your client list.' });
-    const message = `${MESSENGERS[messenger].label} needs one to open a chat.`;
-    if (await confirmAction({ title, message, confirmLabel: 'Add number' }))
-      runIfOnline(() => router.push(`/clients/${clientId}/edit`));
-  }
-
-  function composeEmail(address: string): void {
-    openUrl(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`).catch(() =>
-      showToast({ kind: 'error', title: 'No email app is set up', message: address }),
-    );
+  function offerToAddPhone(): void {
+    showToast({
+      kind: 'error',
+      title: `No phone number for ${getFirstName(name)}`,
+      action: canEditClient ? { label: 'Add number', onPress: () => openClientEditor(clientId) } : undefined,
+    });
   }
 
   return (
@@ -42,7 +34,7 @@ export function ContactButtons({ participant, canEditClient }: ContactButtonsPro
           isCompact
           variant="secondary"
           {...MESSENGERS[messenger]}
-          onPress={() => openChat(messenger)}
+          onPress={() => (phoneE164 ? openMessenger(messenger, phoneE164) : offerToAddPhone())}
         />
       ))}
       {email && <IconButton variant="filled" icon={Mail} label={`Email ${name}`} onPress={() => composeEmail(email)} />}

@@ -1,5 +1,4 @@
 import type { Booking, Participant } from '@repo/contracts';
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useViewerTimeFormatter } from '../../auth/current-user';
+import { openClient } from '../../clients/navigation';
 import { useClientQuery } from '../../clients/queries';
 import { findForeignCity } from '../booking-labels';
 import { formatWeekdayPrefix } from '../participant-labels';
@@ -80,13 +80,14 @@ export function ExpandedParticipantRow({ canRemove, ...props }: ParticipantProps
   const isIndented = useWindowDimensions().width >= MIN_INDENTED_WIDTH;
   // A deleted client, or one that belongs to a co-host, answers not_found.
   const isClientVisible = !hasErrorCode(useClientQuery(participant.clientId).error, 'not_found');
-  const openClient = (): void => router.push(`/clients/${participant.clientId}`);
+  const clientAction = {
+    icon: ChevronRight,
+    hint: 'Opens the client',
+    onPress: () => openClient({ id: participant.clientId }),
+  };
   return (
     <Column>
-      <ParticipantHeader
-        {...props}
-        action={isClientVisible ? { icon: ChevronRight, hint: 'Opens the client', onPress: openClient } : undefined}
-      />
+      <ParticipantHeader {...props} action={isClientVisible ? clientAction : undefined} />
       <Column gap="sm" style={[styles.details, isIndented && styles.indented]}>
         {participant.note !== '' && (
           <Text size="small" selectable>

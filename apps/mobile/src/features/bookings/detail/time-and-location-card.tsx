@@ -1,9 +1,10 @@
 import { LOCATION_KIND_LABELS, type Booking } from '@repo/contracts';
-import { getTimeZoneCity } from '@repo/time';
+import { getLocalDate, getTimeZoneCity } from '@repo/time';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
+import { useNow } from '../../../ui/use-now';
 import { useViewerTimeFormatter } from '../../auth/current-user';
 import { LOCATION_ICONS, LocationAction } from '../location-action';
 
@@ -15,12 +16,14 @@ export function TimeAndLocationCard({
   isUpcoming: boolean;
 }): ReactNode {
   const { timeZone, formatDay, formatTimeRange } = useViewerTimeFormatter();
+  const currentYear = getLocalDate(useNow(), timeZone).slice(0, 4);
+  const dateStyle = getLocalDate(Date.parse(start), timeZone).startsWith(currentYear) ? 'short' : 'dayMonthYear';
   return (
     <Card>
       <ListRow
         isEmphasized
         icon={Clock}
-        title={`${formatDay(Date.parse(start))}, ${formatTimeRange(Date.parse(start), Date.parse(end))}`}
+        title={`${formatDay(Date.parse(start), dateStyle)}, ${formatTimeRange(Date.parse(start), Date.parse(end))}`}
         subtitle={`${getTimeZoneCity(timeZone)}, your time`}
       />
       <ListRow
