@@ -126,7 +126,10 @@ describe('participants', () => {
     const meetingType = await createMeetingType(account, { kind: 'group', maxParticipants: 2 });
     const { id } = await createBooking(server, meetingType, server.getNextMondayAt('10:00'));
     await account.call(endpoints.addParticipant, { params: { id }, body: { name: 'Tom Becker' } });
-    await account.call(endpoints.updateMeetingType, { params: { id: meetingType.id }, body: { maxParticipants: 3 } });
+    await account.call(endpoints.updateMeetingType, {
+      params: { id: meetingType.id },
+      body: { ...meetingType, maxParticipants: 3 },
+    });
 
     await renderApp({ account, path: `/bookings/${id}` });
 
