@@ -127,6 +127,19 @@ describe('detail', () => {
     expect(await screen.findByLabelText('Phone')).toBeOnTheScreen();
   });
 
+  test('a client that was deleted elsewhere leaves the list once opened', async () => {
+    const { account } = await createAccountWithClient();
+    const [{ id }] = await listStoredClients(account);
+    await renderApp({ account, path: '/clients' });
+    await screen.findByText('Mei Tanaka');
+    await account.call(endpoints.deleteClient, { params: { id } });
+
+    await pressButton(/^Mei Tanaka/);
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    expect(await screen.findByText('No clients yet', { includeHiddenElements: true })).toBeTruthy();
+  });
+
   test('the history lists the client’s bookings', async () => {
     await renderApp(await createAccountWithBookedClient());
 

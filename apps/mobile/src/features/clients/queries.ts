@@ -4,6 +4,7 @@ import { useInfiniteQuery, type InfiniteData, type QueryClient } from '@tanstack
 import { useEffect } from 'react';
 import * as v from 'valibot';
 import { useApi } from '../../api/api-context';
+import { hasErrorCode } from '../../api/request-error';
 import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
 import { buildQueryKey, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../../api/use-api-query';
 import { removeClient, upsertClient, type ClientPage } from './client-pages';
@@ -39,8 +40,15 @@ export function useClientsQuery(): PagedQuery<ClientSummary> {
   return query;
 }
 
+/** A client that a teammate has deleted also leaves the cached list. */
 export function useClientQuery(clientId: string): ApiQuery<typeof endpoints.getClient> {
-  return useApiQuery('clients', endpoints.getClient, { params: { id: clientId } }, { refetchOnMount: 'always' });
+  const { queryClient } = useApi();
+  const query = useApiQuery('clients', endpoints.getClient, { params: { id: clientId } }, { refetchOnMount: 'always' });
+  const isDeleted = hasErrorCode(query.error, 'not_found');
+  useEffect(() => {
+    if (isDeleted) updateCachedList(queryClient, (pages) => removeClient(pages, clientId));
+  }, [isDeleted, queryClient, clientId]);
+  return query;
 }
 
 export function useClientBookingsQuery(clientId: string): PagedQuery<Booking> {
@@ -58,8 +66,8 @@ function updateCachedList(queryClient: QueryClient, updatePages: (pages: ClientP
     (data) => data && { ...data, pages: updatePages(data.pages) },
     { updatedAt: state?.dataUpdatedAt },
   );
-  // A download that started before the write would overwrite it with older data, so it starts again.
-  if (state?.fetchStatus === 'fetching')
+  // setQueryData clears isInvalidated, and a download that started before the write would restore older data.
+  if (state?.isInvalidated || state?.fetchStatus === 'fetching')
     void queryClient
       .cancelQueries({ queryKey: LIST_KEY })
       .then(() => queryClient.refetchQueries({ queryKey: LIST_KEY }));

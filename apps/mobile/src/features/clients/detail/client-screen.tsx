@@ -35,7 +35,7 @@ function ClientHeader({ client }: { client: ClientSummary }): ReactNode {
   return (
     <Column gap="xs" style={{ alignItems: 'center', paddingBottom: SPACING.xs }}>
       <Avatar name={client.name} size={76} />
-      <Text role="heading" size="title" isCentered style={{ marginTop: SPACING.xs }}>
+      <Text role="heading" size="title" isCentered style={{ alignSelf: 'stretch', marginTop: SPACING.xs }}>
         {client.name}
       </Text>
       {client.timeZone && <LocalTime timeZone={client.timeZone} />}

@@ -39,6 +39,7 @@ export function ClientFields({ form, isNew, isScopeLocked }: ClientFieldsProps):
           {...fieldProps}
           name="name"
           label="Name"
+          placeholder="Full name"
           autoFocus={isNew}
           autoCapitalize="words"
           autoCorrect={false}

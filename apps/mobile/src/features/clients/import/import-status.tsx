@@ -75,7 +75,9 @@ export function ImportStatus({ progress, onRetry }: { progress: ImportProgress; 
         <EmptyState
           icon={CloudAlert}
           title={getErrorText(error).title}
-          message={`${countText}. Try again to import the rest.`}
+          message={
+            report.processedCount > 0 ? `${countText}. Try again to import the rest.` : getErrorText(error).message
+          }
           action={{ label: 'Try again', onPress: onRetry }}
         />
       );
