@@ -22,14 +22,22 @@ import { exportPng, QrCode } from './qr-code';
 import { useExclusiveAction } from './use-exclusive-action';
 
 const MAX_CODE_SIZE = 340;
+const MIN_WINDOW_HEIGHT_FOR_AVATAR = 700;
 
 interface QrCodeParams {
   url?: string;
   title?: string;
   subtitle?: string;
+  /** Defaults to the signed-in user's name. */
+  avatarName?: string;
 }
 
-function LinkQrCode({ url, title = 'Book a meeting', subtitle }: QrCodeParams & { url: string }): ReactNode {
+function LinkQrCode({
+  url,
+  title = 'Book a meeting',
+  subtitle,
+  avatarName,
+}: QrCodeParams & { url: string }): ReactNode {
   const { displayName } = useCurrentUser();
   const { savePngToPhotos, sharePng, openSystemSettings, triggerHaptic } = useDeviceServices();
   const { pendingLabel, runAction } = useExclusiveAction();
@@ -82,7 +90,7 @@ function LinkQrCode({ url, title = 'Book a meeting', subtitle }: QrCodeParams & 
   return (
     <ModalScreen closeLabel="Close" bottomBar={bottomBar}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Avatar name={displayName} size={56} />
+        {height >= MIN_WINDOW_HEIGHT_FOR_AVATAR && <Avatar name={avatarName ?? displayName} size={56} />}
         <Column gap="xs">
           <Text role="heading" size="title" isCentered numberOfLines={3}>
             {title}

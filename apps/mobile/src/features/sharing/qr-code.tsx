@@ -32,7 +32,7 @@ export function QrCode({ text, size, ref }: { text: string; size: number; ref: R
   const drawingSize = (Math.ceil(MIN_PNG_SIZE_PX / moduleCount) * moduleCount) / PixelRatio.get();
 
   return (
-    <View accessible role="img" aria-label="QR code" style={[styles.frame, { width: size, height: size }]}>
+    <View accessible role="img" aria-label="QR code of the link" style={[styles.frame, { width: size, height: size }]}>
       <View style={{ width: drawingSize, height: drawingSize, transform: [{ scale: size / drawingSize }] }}>
         <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
           <Rect width={moduleCount} height={moduleCount} fill={LIGHT_COLORS.surface} />

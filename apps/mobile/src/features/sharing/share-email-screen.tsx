@@ -77,14 +77,14 @@ export function ShareEmailScreen({
         </Card>
         <ClientRecipients control={form.control} />
       </Section>
-      <Section title="Above the times" footer={`Replies go to ${senderEmail}.`}>
+      <Section title="Personal note" footer={`Replies go to ${senderEmail}.`}>
         <Card>
           <FormTextField
             control={form.control}
             name="message"
             variant="row"
             label="Message"
-            placeholder="Optional"
+            placeholder="Optional. It appears above the times."
             multiline
           />
         </Card>
