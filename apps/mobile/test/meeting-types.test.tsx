@@ -123,6 +123,19 @@ test('an admin creates a round-robin type under the organization’s link', asyn
   ]);
 });
 
+test('a type of the organization is offered its schedules and no personal one', async () => {
+  const { owner } = await createOrganization();
+  const [globalSchedule] = (await owner.call(endpoints.listSchedules)).items;
+  await owner.call(endpoints.createSchedule, { body: { ...globalSchedule, name: 'Evenings', scope: 'personal' } });
+  await owner.call(endpoints.createSchedule, { body: { ...globalSchedule, name: 'Office', scope: 'organization' } });
+  await renderApp({ account: owner, path: '/meeting-types/new' });
+
+  await pressButton('Schedule, Global');
+
+  expect(await screen.findByRole('radio', { name: 'Office' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Evenings' })).toBeNull();
+});
+
 test('a co-host sees the settings without editing controls, and the reason', async () => {
   const { owner, member } = await createOrganization();
   await createMeetingType(owner, { hostIds: [owner.id, member.id] });

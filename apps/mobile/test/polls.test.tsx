@@ -69,6 +69,18 @@ test('removing a candidate with votes asks first', async () => {
   expect(screen.getByText('1 vote')).toBeOnTheScreen();
 });
 
+test('adding a candidate keeps the votes for the others', async () => {
+  const { account, poll } = await createPollWithVote();
+  await renderApp({ account, path: `/meeting-types/${poll.id}/edit` });
+
+  await pressButton('Add a time');
+  await pressButton('Save');
+
+  await screen.findByText('Poll saved');
+  const { voteCounts } = await account.call(endpoints.getPollResults, { params: { id: poll.id } });
+  expect(Object.values(voteCounts)).toEqual([1, 0, 0, 0]);
+});
+
 test('the first vote locks the kind and the duration', async () => {
   const { account, poll } = await createPollWithVote();
 

@@ -1,4 +1,4 @@
-import { formatLocation, type MeetingType } from '@repo/contracts';
+import { LOCATION_KIND_LABELS, type MeetingType } from '@repo/contracts';
 import { formatDuration } from '@repo/time';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { formatSeatLimit, HOST_MODE_LABELS, KIND_LABELS } from './meeting-type-l
 export function ReadOnlySettingsScreen({ meetingType }: { meetingType: MeetingType }): ReactNode {
   const { name, description, kind, durationMin, maxParticipants, location, hosts, hostMode, scheduleId } = meetingType;
   const kindLabel = kind === 'group' ? `Group, ${formatSeatLimit(maxParticipants)}` : KIND_LABELS[kind];
+  const visibilityLabel = meetingType.secret ? 'Secret' : 'Public';
   return (
     <ModalScreen title="Meeting type" closeLabel="Close">
       <ScrollContent>
@@ -27,8 +28,8 @@ export function ReadOnlySettingsScreen({ meetingType }: { meetingType: MeetingTy
         <Card>
           <ListRow title="Kind" value={kindLabel} />
           <ListRow title="Duration" value={formatDuration(durationMin)} />
-          <ListRow title="Location" value={formatLocation(location)} />
-          <ListRow title="Link" value={meetingType.active ? (meetingType.secret ? 'Secret' : 'Public') : 'Off'} />
+          <ListRow title={LOCATION_KIND_LABELS[location.kind]} subtitle={location.value} />
+          <ListRow title="Link" value={meetingType.active ? visibilityLabel : 'Off'} />
         </Card>
         <Section title="Hosts" trailing={hosts.length > 1 ? HOST_MODE_LABELS[hostMode] : undefined}>
           <Card>

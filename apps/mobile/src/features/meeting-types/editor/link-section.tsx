@@ -57,7 +57,7 @@ export function LinkSection({ control, meetingType }: EditorSectionProps): React
   const [name, kind, typedSlug, secret] = useWatch({ control, name: ['name', 'kind', 'slug', 'secret'] });
   const defaultSlug = meetingType?.slug ?? (createSlug(name) || 'meeting');
   const slug = typedSlug?.trim().toLowerCase() || defaultSlug;
-  const link = `${formatDisplayUrl(profileUrl)}/${slug}`;
+  const link = `${formatDisplayUrl(profileUrl)}/${slug}${secret ? '?token=…' : ''}`;
   const isPoll = kind === 'poll';
   return (
     <Section title="Link">

@@ -56,7 +56,7 @@ export function MeetingTypeEditor({ title, defaultValues, meetingType }: Meeting
   }
 
   function handleDeleted(): void {
-    showToast({ title: 'Meeting type deleted' });
+    showToast({ title: meetingType?.poll ? 'Poll deleted' : 'Meeting type deleted' });
     setIsDeleted(true);
   }
 

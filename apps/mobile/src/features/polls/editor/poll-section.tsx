@@ -1,3 +1,4 @@
+import type { PollInput } from '@repo/contracts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -34,9 +35,16 @@ function VoteLimitRow({ control }: EditorSectionProps): ReactNode {
   );
 }
 
+function getClosingHint({ closesAt, candidateSlots }: PollInput, now: number): string | undefined {
+  if (Date.parse(closesAt) <= now) return 'That time has passed. Choose a later one to take votes.';
+  if (candidateSlots.some((start) => Date.parse(start) < Date.parse(closesAt)))
+    return 'Some of your times come before the voting closes.';
+  return undefined;
+}
+
 function VotingSection({ control }: EditorSectionProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'poll.closesAt' });
-  const hasEnded = Date.parse(field.value) <= useNow();
+  const hint = getClosingHint(useWatch({ control, name: 'poll' }), useNow());
   return (
     <Section title="Voting">
       <Card>
@@ -46,10 +54,7 @@ function VotingSection({ control }: EditorSectionProps): ReactNode {
           <DateTimeChips label="Closing" value={field.value} onChange={field.onChange} />
         </Row>
       </Card>
-      <FieldNote
-        error={fieldState.error?.message}
-        hint={hasEnded ? 'That time has passed. Choose a later one to take votes.' : undefined}
-      />
+      <FieldNote error={fieldState.error?.message} hint={hint} />
     </Section>
   );
 }

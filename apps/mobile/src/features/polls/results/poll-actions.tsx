@@ -115,7 +115,7 @@ export function PollActions(props: PollActionsProps): ReactNode {
       {isOpen && <CloseButton meetingTypeId={meetingType.id} />}
       {!isOpen && meetingType.canEdit && (
         <Button
-          variant="plain"
+          variant="secondary"
           label="Edit poll to reopen voting"
           onPress={() => openMeetingTypeSettings(meetingType)}
         />

@@ -33,7 +33,9 @@ function VoterRow({ voter: { name, email, note, timeZone }, start }: { voter: Vo
 export function VoterAvatars({ voters, start }: { voters: Voter[]; start: number }): ReactNode {
   const startText = useViewerTimeFormatter().formatDateTime(start);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hiddenCount = voters.length - MAX_AVATAR_COUNT;
+  // The "+3" label takes the position of the last avatar.
+  const visibleVoters = voters.length > MAX_AVATAR_COUNT ? voters.slice(0, MAX_AVATAR_COUNT - 1) : voters;
+  const hiddenCount = voters.length - visibleVoters.length;
   return (
     <>
       <Touchable
@@ -41,7 +43,7 @@ export function VoterAvatars({ voters, start }: { voters: Voter[]; start: number
         onPress={() => setIsSheetOpen(true)}
         style={styles.avatars}
       >
-        {voters.slice(0, MAX_AVATAR_COUNT).map(({ id, name }) => (
+        {visibleVoters.map(({ id, name }) => (
           <Avatar key={id} name={name} size={28} />
         ))}
         {hiddenCount > 0 && (
