@@ -18,17 +18,24 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
-async function getPermission(): Promise<PermissionStatus> {
-  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (status === 'granted') return 'granted';
-  // Android 13 reports `denied` before the first request too, so only `canAskAgain` tells the two apart.
-  return canAskAgain && !granted ? 'undetermined' : 'denied';
-}
+function createPermissionMethods(): Pick<PushService, 'getPermission' | 'requestPermission'> {
+  let hasRequested = false;
 
-async function requestPermission(): Promise<PermissionStatus> {
-  await createAndroidChannel();
-  const { status } = await Notifications.requestPermissionsAsync();
-  return status === 'granted' ? 'granted' : 'denied';
+  async function getPermission(): Promise<PermissionStatus> {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') return 'granted';
+    // Android 13 reports `denied` with `canAskAgain` both before the first request and after the first refusal.
+    return canAskAgain && !granted && !hasRequested ? 'undetermined' : 'denied';
+  }
+
+  async function requestPermission(): Promise<PermissionStatus> {
+    await createAndroidChannel();
+    await Notifications.requestPermissionsAsync();
+    hasRequested = true;
+    return getPermission();
+  }
+
+  return { getPermission, requestPermission };
 }
 
 async function getToken(): Promise<string> {
@@ -71,5 +78,5 @@ export function createPushService(): PushService {
     return () => subscription.remove();
   }
 
-  return { getPermission, requestPermission, getToken, unregister, subscribeToReceived, subscribeToOpened };
+  return { ...createPermissionMethods(), getToken, unregister, subscribeToReceived, subscribeToOpened };
 }
