@@ -71,7 +71,7 @@ test('agenda search and host filter', async ({ page }) => {
   await getControl(page, /^Rina Shah/, 'radio').click();
   await captureScreen(page, 'agenda/one-host', 'Portfolio check');
   await getControl(page, 'Cancelled', 'radio').click();
-  await captureScreen(page, 'agenda/one-host-empty', 'Nothing for this host');
+  await captureScreen(page, 'agenda/one-host-empty', 'No cancelled bookings');
 });
 
 test('agenda bulk actions', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import {
   dropEndedBookings,
   filterCachedBookings,
@@ -7,6 +8,7 @@ import { formatFailureReasons } from '../src/features/bookings/bulk/bulk-outcome
 import { findBulkTarget, formatCancelQuestion } from '../src/features/bookings/bulk/bulk-rules';
 import { parseOffsetInput } from '../src/features/bookings/bulk/offset-input';
 import { createSelectionStore } from '../src/features/bookings/bulk/selection-store';
+import { truncateBookingLists } from '../src/features/bookings/queries';
 
 const NOON = Date.parse('2027-03-09T12:00:00Z');
 
@@ -42,6 +44,22 @@ describe('agenda list', () => {
     const bookings = mergeCancelledBookings([second, third], [third, first]);
 
     expect(bookings.map(({ id, status }) => `${id} ${status}`)).toEqual(['a cancelled', 'b confirmed', 'c cancelled']);
+  });
+
+  test('a list of 60 pages is truncated to 10, and keeps its age', () => {
+    const queryClient = new QueryClient();
+    const queryKey = ['bookings', 'list', { filter: 'past' }];
+    const pageParams = Array.from({ length: 60 }, (_, index) => String(index));
+    queryClient.setQueryData(
+      queryKey,
+      { pageParams, pages: pageParams.map(() => ({ items: [] })) },
+      { updatedAt: NOON },
+    );
+
+    truncateBookingLists(queryClient);
+
+    const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey);
+    expect([data.pages.length, data.pageParams.length, dataUpdatedAt]).toEqual([10, 10, NOON]);
   });
 
   test('the offline search respects the host filter', () => {

@@ -9,6 +9,7 @@ import {
   listRowNames,
   pullToRefresh,
 } from './support/agenda';
+import { readStoredText, waitUntilStored } from './support/device-events';
 import {
   closeAppAfterCaching,
   createBooking,
@@ -161,9 +162,7 @@ describe('host filter', () => {
     await renderApp({ device });
 
     await waitFor(() => expect(listRowNames()).toEqual(expectedNames));
-    await waitFor(() =>
-      expect(Object.values(device.state.storedEntries).join('')).not.toContain(`"hostId":"${team.member.id}"`),
-    );
+    await waitFor(() => expect(readStoredText(device)).not.toContain(`"hostId":"${team.member.id}"`));
   });
 });
 
@@ -184,7 +183,7 @@ describe('cache', () => {
     const firstAccount = await createAccountWithBooking();
     const secondAccount = await server.createAccount({ password: 'correct horse battery' });
     const device = await renderApp({ account: firstAccount });
-    await waitFor(() => expect(Object.values(device.state.storedEntries).join('')).toContain('Mei Tanaka'));
+    await waitUntilStored(device, 'Mei Tanaka');
     await firstAccount.call(endpoints.signOut);
     pullToRefresh();
     await typeText('Email', secondAccount.email);
@@ -198,6 +197,6 @@ describe('cache', () => {
     await screen.findByRole('radio', { name: 'Upcoming' });
     expect(listRowNames()).toEqual([]);
     expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen();
-    expect(Object.values(device.state.storedEntries).join('')).not.toContain('Mei Tanaka');
+    expect(readStoredText(device)).not.toContain('Mei Tanaka');
   });
 });

@@ -3,6 +3,9 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/api-context';
 import { useApiQuery, usePagedQuery, type ApiQuery, type Page, type PagedQuery } from '../../api/use-api-query';
 
+const OFFLINE_BOOKING_COUNT = 500;
+/** The server's pages hold 50 bookings, so this covers `OFFLINE_BOOKING_COUNT`. */
+const KEPT_PAGE_COUNT = 10;
 const LIST_KEY = ['bookings', 'list'] as const;
 
 type BookingPages = InfiniteData<Page<Booking>>;
@@ -10,6 +13,7 @@ type BookingPages = InfiniteData<Page<Booking>>;
 interface BookingsQueryOptions {
   hostId?: string;
   search?: string;
+  /** Defaults to `OFFLINE_BOOKING_COUNT` for the upcoming list. */
   prefetchItemCount?: number;
 }
 
@@ -23,13 +27,25 @@ export function useBookingsQuery(
     queryKey: [...LIST_KEY, { filter, hostId, search }],
     fetchPage: (cursor) => sendApiRequest(endpoints.listBookings, { query: { filter, hostId, search, cursor } }),
     isPersisted: search === '',
-    prefetchItemCount,
+    prefetchItemCount: prefetchItemCount ?? (filter === 'upcoming' ? OFFLINE_BOOKING_COUNT : 0),
   });
 }
 
 /** Keeps the offline cache from growing by one set of lists for each host that was ever chosen. */
 export function removeHostLists(queryClient: QueryClient, hostId: string): void {
   queryClient.removeQueries({ queryKey: [...LIST_KEY, { hostId }] });
+}
+
+/** A refetch requests every loaded page again, so this drops the pages after `KEPT_PAGE_COUNT`. */
+export function truncateBookingLists(queryClient: QueryClient): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: LIST_KEY })) {
+    const { pages = [], pageParams = [] } = (query.state.data as BookingPages | undefined) ?? {};
+    // Unlike setQueryData, setState keeps the list's age and its invalidated flag.
+    if (pages.length > KEPT_PAGE_COUNT)
+      query.setState({
+        data: { pages: pages.slice(0, KEPT_PAGE_COUNT), pageParams: pageParams.slice(0, KEPT_PAGE_COUNT) },
+      });
+  }
 }
 
 /** Takes bookings out of the cached lists at once, since refetching a long list takes one request for each page. */

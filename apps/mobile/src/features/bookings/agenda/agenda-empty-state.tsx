@@ -24,8 +24,8 @@ export function AgendaEmptyState({ filter, hostId, search }: AgendaCriteria): Re
     return (
       <EmptyState
         icon={CalendarCheck}
-        title="Nothing for this host"
-        message={`There are no ${filter} bookings. Choose Show all to see the whole team’s.`}
+        title={`No ${filter} bookings`}
+        message="This host has none. Tap Show all to see the whole team’s."
       />
     );
   if (filter === 'past')

@@ -33,7 +33,7 @@ export function AgendaScreen(): ReactNode {
 
   const criteria = { filter, hostId: hostFilter.hostId, search: search ?? '' };
   const listKey = JSON.stringify(criteria);
-  const { query, bookings, savedAt } = useAgendaQuery(criteria, isSelecting);
+  const { query, bookings, savedAt, refetchFirstPages } = useAgendaQuery(criteria, isSelecting);
   const { visibleBookings, keepCancelledBookings, clearCancelledBookings } = useVisibleBookings(
     listKey,
     filter,
@@ -42,7 +42,7 @@ export function AgendaScreen(): ReactNode {
 
   function refreshList(): Promise<unknown> {
     clearCancelledBookings();
-    return query.refetch();
+    return refetchFirstPages();
   }
 
   const filterControls = (

@@ -45,10 +45,13 @@ export const BookingRow = memo(function BookingRow({ booking, selection, showsHo
   const { formatTime } = useViewerTimeFormatter();
   const { isSelecting, isSelected, toggleSelection } = useRowSelection(selection, booking.id);
   const { primary, secondary } = describeBooking(booking);
-  const details = [secondary, useInviteeTime(booking)].filter(Boolean).join(' · ');
+  const inviteeTime = useInviteeTime(booking);
   const hostNames = showsHosts ? formatHostNames(booking.hosts, user.id) : '';
   const isCancelled = booking.status === 'cancelled';
   const badge = isCancelled || booking.status === 'rescheduled' ? STATUS_BADGES[booking.status] : undefined;
+  // A badge or the selection mark leaves no room for the invitee's time and the icon.
+  const isCompact = badge !== undefined || isSelecting;
+  const details = inviteeTime && !isCompact ? `${secondary} · ${inviteeTime}` : secondary;
   const labelParts = [primary, formatTime(Date.parse(booking.start)), details, hostNames && `hosted by ${hostNames}`];
 
   return (
@@ -84,7 +87,7 @@ export const BookingRow = memo(function BookingRow({ booking, selection, showsHo
         </Column>
         {badge && <Badge {...badge} />}
       </Row>
-      {!badge && !isSelecting && (
+      {!isCompact && (
         <Icon icon={booking.kind === 'one_on_one' ? LOCATION_ICONS[booking.location.kind] : Users} size={18} />
       )}
     </Touchable>

@@ -59,6 +59,7 @@ export function OwnNextMeeting({ now }: { now: number }): ReactNode {
   const { id: userId, organization } = useCurrentUser();
   const { data: bookings } = useBookingsQuery('upcoming', {
     hostId: isAdminRole(organization?.role) ? userId : undefined,
+    prefetchItemCount: 0,
   });
   const nextBooking = bookings?.find((booking) => isHostedBy(booking, userId) && !hasEnded(booking, now));
   return nextBooking && <NextMeetingCard booking={nextBooking} now={now} />;

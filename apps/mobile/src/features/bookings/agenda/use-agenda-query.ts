@@ -1,27 +1,31 @@
 import { LIMITS, type Booking } from '@repo/contracts';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
+import { useApi } from '../../../api/api-context';
 import { useIsOnline } from '../../../api/online';
 import type { PagedQuery } from '../../../api/use-api-query';
-import { useBookingsQuery } from '../queries';
+import { truncateBookingLists, useBookingsQuery } from '../queries';
 import { filterCachedBookings, type AgendaCriteria } from './agenda-bookings';
 import { useKeyedState } from './use-keyed-state';
-
-const OFFLINE_BOOKING_COUNT = 500;
 
 export interface AgendaQuery {
   query: PagedQuery<Booking>;
   /** The data of `query`, or else matches from the offline cache, or else the results of the previous search. */
   bookings: Booking[] | undefined;
   savedAt: number;
+  /** For a pull at the top of the list: it does not request the pages far below again. */
+  refetchFirstPages: () => Promise<unknown>;
 }
 
 /** While `isSelecting`, it loads as many bookings as "Select all" can take. */
 export function useAgendaQuery({ filter, hostId, search }: AgendaCriteria, isSelecting: boolean): AgendaQuery {
+  const { queryClient } = useApi();
   const isOnline = useIsOnline();
-  const prefetchItemCount = filter === 'upcoming' ? OFFLINE_BOOKING_COUNT : 0;
+  // A list opens at its top. A layout effect runs before the queries below start their refetch.
+  useLayoutEffect(() => truncateBookingLists(queryClient), [queryClient, filter, hostId, search]);
+
   // Without a host filter and a search, these three are one query.
-  const allHostsQuery = useBookingsQuery(filter, { prefetchItemCount });
-  const hostQuery = useBookingsQuery(filter, { hostId, prefetchItemCount });
+  const allHostsQuery = useBookingsQuery(filter);
+  const hostQuery = useBookingsQuery(filter, { hostId });
   const query = useBookingsQuery(filter, {
     hostId,
     search,
@@ -39,5 +43,10 @@ export function useAgendaQuery({ filter, hostId, search }: AgendaCriteria, isSel
   if (bookings && bookings !== previousBookings) setPreviousBookings(bookings);
   const keepsPreviousBookings = query.isLoading && Boolean(previousBookings?.length);
 
-  return { query, bookings: keepsPreviousBookings ? previousBookings : bookings, savedAt };
+  function refetchFirstPages(): Promise<unknown> {
+    truncateBookingLists(queryClient);
+    return query.refetch();
+  }
+
+  return { query, bookings: keepsPreviousBookings ? previousBookings : bookings, savedAt, refetchFirstPages };
 }

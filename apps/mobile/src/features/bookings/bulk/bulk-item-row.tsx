@@ -1,9 +1,6 @@
 import type { TimeFormatter } from '@repo/time';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { ColorBar } from '../../../ui/avatar';
-import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { useViewerTimeFormatter } from '../../auth/current-user';
 import { describeBooking } from '../booking-labels';
@@ -23,11 +20,6 @@ function formatTimeChange(
 
 export function BulkItemRow({ item, onPress }: { item: BulkItem; onPress?: () => void }): ReactNode {
   const formatter = useViewerTimeFormatter();
-  const statusIcon = item.failureReason ? (
-    <Icon icon={CircleAlert} color="danger" />
-  ) : (
-    <Icon icon={CircleCheck} color="accent" />
-  );
   return (
     <ListRow
       isEmphasized
@@ -35,7 +27,6 @@ export function BulkItemRow({ item, onPress }: { item: BulkItem; onPress?: () =>
       title={describeBooking(item.booking).primary}
       subtitle={formatTimeChange(item, formatter)}
       error={item.failureReason}
-      trailing={onPress ? undefined : statusIcon}
       onPress={onPress}
     />
   );

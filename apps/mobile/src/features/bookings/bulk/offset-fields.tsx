@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../ui/chip';
 import { Column, Row } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/segmented-control';
@@ -44,17 +45,17 @@ export function OffsetFields({ value, error, onChange }: OffsetFieldsProps): Rea
         value={value.direction}
         onChange={(direction) => onChange({ ...value, direction })}
       />
-      <Row gap="sm" isWrapping>
+      <Row gap="xs" isWrapping>
         {PRESETS.map((preset) => (
           <Chip
             key={preset.label}
             label={preset.label}
             isSelected={!isCustom && preset.amountText === value.amountText && preset.unit === value.unit}
             onPress={() => selectPreset(preset)}
-            style={{ flexGrow: 1 }}
+            style={styles.chip}
           />
         ))}
-        <Chip label="Other" isSelected={isCustom} onPress={() => setIsCustom(true)} style={{ flexGrow: 1 }} />
+        <Chip label="Other" isSelected={isCustom} onPress={() => setIsCustom(true)} style={styles.chip} />
       </Row>
       {isCustom && (
         <>
@@ -77,3 +78,8 @@ export function OffsetFields({ value, error, onChange }: OffsetFieldsProps): Rea
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrow enough for one line on a 320-point screen.
+  chip: { flexGrow: 1, paddingHorizontal: 4 },
+});
