@@ -39,14 +39,15 @@ export function useAgendaQuery({ filter, hostId, search }: AgendaCriteria, isSel
   );
   const bookings = query.data ?? offlineMatches;
 
-  const [previousBookings, setPreviousBookings] = useKeyedState(`${filter}/${hostId}`, bookings);
-  if (bookings && bookings !== previousBookings) setPreviousBookings(bookings);
-  const keepsPreviousBookings = query.isLoading && Boolean(previousBookings?.length);
+  const [previous, setPrevious] = useKeyedState(`${filter}/${hostId}`, { search, bookings });
+  if (bookings && bookings !== previous.bookings) setPrevious({ search, bookings });
+  // The same search loads again only after its cache was cleared, for example on a demotion.
+  const keepsPreviousBookings = query.isLoading && search !== previous.search && Boolean(previous.bookings?.length);
 
   function refetchFirstPages(): Promise<unknown> {
     truncateBookingLists(queryClient);
     return query.refetch();
   }
 
-  return { query, bookings: keepsPreviousBookings ? previousBookings : bookings, savedAt, refetchFirstPages };
+  return { query, bookings: keepsPreviousBookings ? previous.bookings : bookings, savedAt, refetchFirstPages };
 }
