@@ -21,6 +21,7 @@ function buildBooking(id, hour, overrides = {}) {
     status: 'confirmed',
     title: 'Review',
     meetingTypeName: 'Review',
+    orgId: null,
     hosts: [],
     participants: [],
     ...overrides,
@@ -95,7 +96,7 @@ describe('selection', () => {
 
 describe('bulk actions', () => {
   test.each([
-    ['move', ['upcoming']],
+    ['reschedule', ['upcoming']],
     ['cancel', ['upcoming']],
     ['delete', ['ended', 'cancelled and ended']],
   ])('%s applies to %j', (action, expectedIds) => {
@@ -106,7 +107,7 @@ describe('bulk actions', () => {
       buildBooking('cancelled', 14, { status: 'cancelled' }),
     ];
 
-    expect(listIds(findBulkTarget(action, bookings, NOON).bookings)).toEqual(expectedIds);
+    expect(listIds(findBulkTarget(action, bookings, { organization: null }, NOON).bookings)).toEqual(expectedIds);
   });
 
   test('the cancel question counts each address once, and nobody who declined or has none', () => {

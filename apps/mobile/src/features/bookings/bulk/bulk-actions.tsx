@@ -21,7 +21,7 @@ import { SelectionBar } from './selection-bar';
 import type { SelectionStore } from './selection-store';
 import { useIsSelecting } from './use-selection';
 
-const ACTION_SHEETS = { move: MoveSheet, cancel: CancelSheet, delete: DeleteSheet };
+const ACTION_SHEETS = { reschedule: MoveSheet, cancel: CancelSheet, delete: DeleteSheet };
 
 interface PendingAction {
   action: BulkAction;
@@ -56,7 +56,7 @@ export function BulkActions({ selection, bookings, onCancelled }: BulkActionsPro
     const items = listBulkItems(target.bookings, result);
     const succeededBookings = listSucceededBookings(items);
     if (action === 'cancel') onCancelled(succeededBookings);
-    if (action !== 'move') removeListedBookings(queryClient, succeededBookings);
+    if (action !== 'reschedule') removeListedBookings(queryClient, succeededBookings);
     setPendingAction(undefined);
     selection.endSelection();
     reportOutcome({ action, items });

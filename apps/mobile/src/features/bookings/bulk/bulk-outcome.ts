@@ -2,7 +2,7 @@ import type { Booking, BulkResult } from '@repo/contracts';
 import { ERROR_TEXTS } from '../../../api/error-texts';
 import type { BulkAction } from './bulk-rules';
 
-const PAST_PARTICIPLES: Record<BulkAction, string> = { move: 'moved', cancel: 'cancelled', delete: 'deleted' };
+const PAST_PARTICIPLES: Record<BulkAction, string> = { reschedule: 'moved', cancel: 'cancelled', delete: 'deleted' };
 
 export interface BulkItem {
   booking: Booking;

@@ -1,8 +1,8 @@
-import type { Booking } from '@repo/contracts';
+import type { Booking, Participant, User } from '@repo/contracts';
 import { formatCount } from '@repo/time';
-import { hasEnded } from '../agenda/agenda-bookings';
+import { listAllowedActions, type BookingAction } from '../allowed-actions';
 
-export type BulkAction = 'move' | 'cancel' | 'delete';
+export type BulkAction = Extract<BookingAction, 'reschedule' | 'cancel' | 'delete'>;
 
 /** The selected bookings that an action applies to, and the number of those that it leaves alone. */
 export interface BulkTarget {
@@ -10,11 +10,8 @@ export interface BulkTarget {
   skippedCount: number;
 }
 
-/** Upcoming bookings can be moved or cancelled, and ended ones deleted. */
-export function findBulkTarget(action: BulkAction, selectedBookings: Booking[], now: number): BulkTarget {
-  const bookings = selectedBookings.filter((booking) =>
-    action === 'delete' ? hasEnded(booking, now) : !hasEnded(booking, now) && booking.status !== 'cancelled',
-  );
+export function findBulkTarget(action: BulkAction, selectedBookings: Booking[], viewer: User, now: number): BulkTarget {
+  const bookings = selectedBookings.filter((booking) => listAllowedActions(booking, viewer, now).includes(action));
   return { bookings, skippedCount: selectedBookings.length - bookings.length };
 }
 
@@ -24,17 +21,17 @@ export function describeSkipped(action: BulkAction, skippedCount: number): strin
   return `Skipping ${formatCount(skippedCount, 'booking that is', 'bookings that are')} ${reason}.`;
 }
 
-/** Counts each address once. A participant who declined gets no email. */
-export function countRecipients(bookings: Booking[]): number {
+/** Lists each address once. A participant who declined gets no email. */
+export function listRecipients(bookings: Booking[]): Participant[] {
   const recipients = bookings
     .flatMap(({ participants }) => participants)
     .filter(({ email, status }) => email !== null && status !== 'declined');
-  return new Set(recipients.map(({ email }) => email)).size;
+  return [...new Map(recipients.map((recipient) => [recipient.email, recipient])).values()];
 }
 
 /** "Cancel 3 meetings and email 8 people?" */
 export function formatCancelQuestion(bookings: Booking[]): string {
-  const recipientCount = countRecipients(bookings);
+  const recipientCount = listRecipients(bookings).length;
   const emailClause = recipientCount > 0 ? ` and email ${formatCount(recipientCount, 'person', 'people')}` : '';
   return `Cancel ${formatCount(bookings.length, 'meeting')}${emailClause}?`;
 }

@@ -12,10 +12,11 @@ import { ListSkeleton } from '../../../ui/skeleton';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useDebouncedValue } from '../../../ui/use-debounced-value';
+import { describeEmailRecipients } from '../participant-labels';
 import type { ActionSheetProps } from './action-sheet-parts';
 import { BulkItemRow } from './bulk-item-row';
 import { listBulkItems, listFailedItems, listSucceededBookings } from './bulk-outcome';
-import { countRecipients, describeSkipped } from './bulk-rules';
+import { describeSkipped, listRecipients } from './bulk-rules';
 import { OffsetFields } from './offset-fields';
 import { parseOffsetInput, type OffsetInput } from './offset-input';
 import { listBookingIds, useBulkMutation, useMovePreviewQuery } from './queries';
@@ -40,9 +41,8 @@ export function MoveSheet({ bookings, skippedCount, onFinish, onClose }: ActionS
   const items = offset && preview.data ? listBulkItems(bookings, preview.data) : [];
   const movableBookings = listSucceededBookings(items);
   const isPreviewCurrent = offset === previewOffset && !preview.isPlaceholderData;
-  const recipientCount = countRecipients(movableBookings);
-  const emailNote = recipientCount > 0 ? `${formatCount(recipientCount, 'person', 'people')} will get an email.` : '';
-  const note = `${emailNote} ${describeSkipped('move', skippedCount)}`.trim();
+  const emailNote = movableBookings.length > 0 ? describeEmailRecipients(listRecipients(movableBookings)) : '';
+  const note = [describeSkipped('reschedule', skippedCount), emailNote].filter(Boolean).join('\n');
 
   function changeInput(nextInput: OffsetInput): void {
     if (isPending) return;

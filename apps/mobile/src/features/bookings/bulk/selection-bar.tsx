@@ -9,12 +9,13 @@ import { ActionTile } from '../../../ui/action-tile';
 import { Row } from '../../../ui/layout';
 import { SPACING, useTheme } from '../../../ui/theme';
 import { useNow } from '../../../ui/use-now';
+import { useCurrentUser } from '../../auth/current-user';
 import { findBulkTarget, type BulkAction, type BulkTarget } from './bulk-rules';
 import type { SelectionStore } from './selection-store';
 import { useSelectedBookings } from './use-selection';
 
 const ACTIONS = [
-  { action: 'move', label: 'Move by…', icon: CalendarClock, color: 'accent' },
+  { action: 'reschedule', label: 'Move by…', icon: CalendarClock, color: 'accent' },
   { action: 'cancel', label: 'Cancel', icon: CalendarX, color: 'danger' },
   { action: 'delete', label: 'Delete', icon: Trash2, color: 'danger' },
 ] as const;
@@ -29,6 +30,7 @@ interface SelectionBarProps {
 export function SelectionBar({ selection, bookings, onAction }: SelectionBarProps): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const user = useCurrentUser();
   const now = useNow();
   const selectedBookings = useSelectedBookings(selection, bookings);
   return (
@@ -43,7 +45,7 @@ export function SelectionBar({ selection, bookings, onAction }: SelectionBarProp
       }}
     >
       {ACTIONS.map(({ action, ...tile }) => {
-        const target = findBulkTarget(action, selectedBookings, now);
+        const target = findBulkTarget(action, selectedBookings, user, now);
         return (
           <ActionTile
             key={action}
