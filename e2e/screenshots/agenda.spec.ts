@@ -74,7 +74,7 @@ test('agenda search and host filter', async ({ page }) => {
   await captureScreen(page, 'agenda/one-host-empty', 'No cancelled bookings');
 });
 
-test('agenda bulk actions', async ({ page }) => {
+test('agenda bulk move', async ({ page }) => {
   await openApp(page, await createBusyAccount());
   await selectRows(page, /^Amara Okafor/, /^Daniel Reyes/, /^Tom Becker/);
   await captureScreen(page, 'agenda/selection', '3 selected');
@@ -88,7 +88,10 @@ test('agenda bulk actions', async ({ page }) => {
   await captureScreen(page, 'agenda/bulk-toast', '2 moved, 1 failed');
   await getControl(page, 'Details').click();
   await captureScreen(page, 'agenda/bulk-result', 'Nothing was changed');
-  await getControl(page, 'Close').click();
+});
+
+test('agenda bulk cancel', async ({ page }) => {
+  await openApp(page, await createBusyAccount());
   await selectRows(page, /^Amara Okafor/, /^Olena Koval/, /^Tom Becker/);
   await getControl(page, 'Cancel').click();
   await captureScreen(page, 'agenda/bulk-cancel', 'and email 3 people?');

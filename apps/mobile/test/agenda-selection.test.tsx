@@ -9,6 +9,7 @@ import {
   pullToRefresh,
   selectRows,
 } from './support/agenda';
+import { setBookingState } from './support/bookings';
 import { openTab, pressButton, renderApp, server, typeText } from './support/render-app';
 
 async function renderAgenda() {
@@ -155,5 +156,22 @@ describe('bulk move', () => {
         'Olena Koval, 13:00, Consultation',
       ]),
     );
+  });
+});
+
+describe('bulk delete', () => {
+  test('removes the selected past booking', async () => {
+    const { account, bookings } = await createHostWithBookings({ '10:00': 'Mei Tanaka' });
+    await setBookingState(account, bookings[0].id, 'ended');
+    await renderApp({ account });
+    await pressButton('Past', 'radio');
+    await selectRows('Mei Tanaka');
+    await pressButton('Delete');
+
+    await pressButton('Delete 1 booking');
+
+    expect(await screen.findByText('1 deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('No past meetings')).toBeOnTheScreen();
+    expect((await account.call(endpoints.listBookings, { query: { filter: 'past' } })).items).toEqual([]);
   });
 });
