@@ -53,7 +53,7 @@ test('administration', async ({ page }) => {
   await getControl(page, /^Hand over to/).click();
   await captureScreen(page, 'organization/remove-new-host', 'Nobody');
   await page.goto('/organization/members/unknown');
-  await captureScreen(page, 'organization/member-unavailable', 'You can’t manage');
+  await captureScreen(page, 'organization/member-unavailable', 'Member unavailable');
 });
 
 test('roster states and long names', async ({ page }) => {

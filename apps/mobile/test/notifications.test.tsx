@@ -73,6 +73,15 @@ describe('permission and token', () => {
     await waitFor(() => expect(tokens).toEqual([device.push.token]));
   });
 
+  test('a denial shows the banner even when the system would allow another request', async () => {
+    const device = await createDevice(await server.createAccount());
+    device.push.requestPermission = async () => 'denied';
+
+    await renderApp({ device, path: '/notifications' });
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
   test('the denied banner disappears after the permission is granted in the system settings', async () => {
     const device = await createDevice(await server.createAccount());
     device.push.permissionAnswer = 'denied';
@@ -82,7 +91,7 @@ describe('permission and token', () => {
     device.push.permission = 'granted';
     returnToForeground();
 
-    await waitFor(() => expect(screen.queryByText('Notifications are off on this phone')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
     expect(device.state.openedUrls).toEqual(['app-settings:']);
   });
 });

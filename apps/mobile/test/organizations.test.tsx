@@ -55,7 +55,7 @@ describe('invitations', () => {
 
     await pressButton('Revoke invitation to kai@example.com');
 
-    await waitFor(() => expect(screen.queryByText('kai@example.com')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('kai@example.com')).not.toBeOnTheScreen());
   });
 
   test('the invitation link can be accepted after a sign-in', async () => {
@@ -79,7 +79,7 @@ describe('members', () => {
     await renderApp({ account: member, path: '/organization' });
 
     await screen.findByText('Sofia Lind');
-    expect(screen.queryByRole('button', { name: /^(Edit|Invite|Delete|Sofia|Rina)/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Edit|Invite|Delete|Sofia|Rina)/ })).not.toBeOnTheScreen();
   });
 
   test('transferring ownership makes the former owner an admin', async () => {

@@ -89,7 +89,7 @@ describe('account deletion', () => {
 
     await screen.findByRole('button', { name: 'Go to organization' });
 
-    expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Delete my account' })).not.toBeOnTheScreen();
   });
 
   test('moves the team bookings of a member to the owner by default', async () => {

@@ -10,7 +10,7 @@ export function PushDeniedBanner(): ReactNode {
   return (
     <Banner
       icon={BellOff}
-      message="Notifications are off on this phone"
+      message="Notifications are off"
       action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
     />
   );

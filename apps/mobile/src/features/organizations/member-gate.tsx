@@ -27,7 +27,7 @@ export function MemberGate({ memberId, children }: MemberGateProps): ReactNode {
   const notice = (
     <EmptyState
       icon={UserX}
-      title="You can’t manage this person"
+      title="Member unavailable"
       message="They left the organization, or a role has changed."
       action={{ label: 'Back to organization', onPress: returnToOrganization }}
     />

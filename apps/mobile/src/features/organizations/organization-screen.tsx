@@ -22,13 +22,15 @@ import { useOrganizationQuery, useReceivedInvitationsQuery } from './queries';
 import { ReceivedInvitationCard } from './received-invitation-card';
 import { SentInvitationRow } from './sent-invitation-row';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 function OrganizationDetails({ organization }: { organization: Organization }): ReactNode {
   const { name, role, members, invitations, profileUrl } = organization;
   const receivedInvitations = useReceivedInvitationsQuery().data?.items;
   return (
     <>
       <Column gap="xs">
-        <Text role="heading" size="largeTitle">
+        <Text role="heading" size={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}>
           {name}
         </Text>
         <Text color="textMuted">{`${formatCount(members.length, 'member')} · you are ${ROLE_PHRASES[role]}`}</Text>

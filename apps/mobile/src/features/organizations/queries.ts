@@ -45,11 +45,9 @@ export function useOrganizationMutation<Definition extends OrganizationEndpoint>
 
   function storeOrganization(organization: Organization): void {
     const { id, name, profileUrl, role } = organization;
-    // A new role clears the cache, so a roster that is stored now would appear, disappear and load again.
-    queryClient.setQueryData<Organization>(buildQueryKey('organization', endpoints.getOrganization, {}), (cached) =>
-      cached?.role === role ? organization : cached,
-    );
     setCurrentUser(() => ({ organization: { id, name, profileUrl, role } }));
+    // Stored second, because a changed membership clears the cache.
+    queryClient.setQueryData(buildQueryKey('organization', endpoints.getOrganization, {}), organization);
   }
 
   return useApiMutation(endpoint, {

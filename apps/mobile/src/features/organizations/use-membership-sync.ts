@@ -1,9 +1,11 @@
+import type { User } from '@repo/contracts';
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useApi } from '../../api/api-context';
 import { hasErrorCode } from '../../api/request-error';
 import { subscribeToResume } from '../../api/subscribe-to-resume';
 import { useCurrentUser } from '../auth/current-user';
+import { CURRENT_USER_KEY } from '../settings/queries';
 
 function isOtherThanCurrentUser({ queryKey }: Pick<Query, 'queryKey'>): boolean {
   return queryKey[0] !== 'currentUser';
@@ -22,7 +24,7 @@ function clearCachedRecords(queryClient: QueryClient): void {
 /** Refetches the current user on resume, after a refused query, and, if it is stale, after a successful query. */
 function subscribeToServerContact(queryClient: QueryClient): () => void {
   function refetchCurrentUser(filters?: { stale: true }): void {
-    void queryClient.refetchQueries({ queryKey: ['currentUser'], ...filters }, { cancelRefetch: false });
+    void queryClient.refetchQueries({ queryKey: CURRENT_USER_KEY, ...filters }, { cancelRefetch: false });
   }
 
   const unsubscribers = [
@@ -37,18 +39,29 @@ function subscribeToServerContact(queryClient: QueryClient): () => void {
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
+function buildMembershipKey({ organization }: User): string | null {
+  return organization && `${organization.id}/${organization.role}`;
+}
+
+/** Clears within the cache update, so that no screen renders the new membership with the previous one's records. */
+function subscribeToMembershipChange(queryClient: QueryClient, initialUser: User): () => void {
+  let cachedMembershipKey = buildMembershipKey(initialUser);
+
+  function clearIfChanged(): void {
+    const user = queryClient.getQueryData<User>(CURRENT_USER_KEY);
+    if (!user || buildMembershipKey(user) === cachedMembershipKey) return;
+    cachedMembershipKey = buildMembershipKey(user);
+    clearCachedRecords(queryClient);
+  }
+
+  clearIfChanged();
+  return queryClient.getQueryCache().subscribe(clearIfChanged);
+}
+
 /** Clears every cached record when the current user's organization or role changes, since these decide visibility. */
 export function useMembershipSync(): void {
   const { queryClient } = useApi();
-  const { organization } = useCurrentUser();
-  const membershipKey = organization && `${organization.id}/${organization.role}`;
-  const cachedMembershipKeyRef = useRef(membershipKey);
-
+  const [initialUser] = useState(useCurrentUser());
+  useEffect(() => subscribeToMembershipChange(queryClient, initialUser), [queryClient, initialUser]);
   useEffect(() => subscribeToServerContact(queryClient), [queryClient]);
-
-  useEffect(() => {
-    if (cachedMembershipKeyRef.current === membershipKey) return;
-    cachedMembershipKeyRef.current = membershipKey;
-    clearCachedRecords(queryClient);
-  }, [membershipKey, queryClient]);
 }

@@ -42,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
       description={
         organization
           ? `You’ll also leave ${organization.name}. Its records stay there, and its history will show “Former member”.`
-          : `Everything in the account of ${email} is deleted for good.`
+          : `You’re deleting the account ${email}.`
       }
       confirmation={{
         title: 'Delete your account for good?',
@@ -58,11 +58,7 @@ export function DeleteAccountScreen(): ReactNode {
           title="Your meetings are cancelled"
           subtitle="Everyone in an upcoming personal meeting gets an email."
         />
-        <ListRow
-          icon={Link2Off}
-          title="Your links stop working"
-          subtitle="That includes your booking page and QR codes."
-        />
+        <ListRow icon={Link2Off} title="Your links stop working" subtitle="Your booking page and QR codes too." />
         <ListRow
           icon={Trash}
           title="Your data is erased"

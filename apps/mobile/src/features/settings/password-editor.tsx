@@ -28,7 +28,7 @@ export function PasswordEditor(): ReactNode {
           {...fieldProps}
           name="currentPassword"
           label="Current password"
-          hint="Forgot it? Sign out, then reset it from the sign-in screen."
+          hint="Forgot it? Sign out and reset it by email."
           autoFocus
           autoComplete="current-password"
           enterKeyHint="next"

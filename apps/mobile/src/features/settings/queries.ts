@@ -5,14 +5,13 @@ import { buildQueryKey } from '../../api/use-api-query';
 import { showToast } from '../../ui/toast';
 import { useEndLocalSession } from './use-sign-out';
 
+export const CURRENT_USER_KEY = buildQueryKey('currentUser', endpoints.getCurrentUser, {});
+
 /** Returns a function that changes the cached current user without waiting for a refetch. */
 export function useSetCurrentUser(): (getChanges: (user: User) => Partial<User>) => void {
   const { queryClient } = useApi();
   return (getChanges) =>
-    queryClient.setQueryData<User>(
-      buildQueryKey('currentUser', endpoints.getCurrentUser, {}),
-      (user) => user && { ...user, ...getChanges(user) },
-    );
+    queryClient.setQueryData<User>(CURRENT_USER_KEY, (user) => user && { ...user, ...getChanges(user) });
 }
 
 export function useUpdateProfileMutation(): ApiMutation<typeof endpoints.updateProfile> {
