@@ -7,12 +7,13 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'com.example.meetingadmin';
 const SAVE_PHOTOS_TEXT = 'Save your booking QR code to your photos.';
 
-const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL = '', NODE_ENV } = process.env;
-const isReleaseBuild = EAS_BUILD_PROFILE !== 'development' || NODE_ENV === 'production';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const buildProfile = process.env.EAS_BUILD_PROFILE ?? 'development';
+const isReleaseBuild = buildProfile !== 'development' || process.env.NODE_ENV === 'production';
 
 // Both platforms refuse plain HTTP in a release build.
-if (isReleaseBuild && !EXPO_PUBLIC_API_URL.trim().startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, received "${EXPO_PUBLIC_API_URL}"`);
+if (isReleaseBuild && !apiUrl.trim().startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, received "${apiUrl}"`);
 }
 
 const config: ExpoConfig = {
