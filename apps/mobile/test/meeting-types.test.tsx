@@ -168,5 +168,18 @@ test('deleting a type with an upcoming booking offers to turn it off', async () 
   await screen.findByText('Turned off');
   expect(device.state.confirmations).toMatchObject([{ confirmLabel: 'Delete' }, { confirmLabel: 'Turn off' }]);
   expect(await listMeetingTypes(account)).toMatchObject([{ active: false }]);
-  await waitFor(() => expect(screen.getByLabelText('Accept bookings')).not.toBeChecked());
+});
+
+test('saving after the offered deactivation does not turn the type on again', async () => {
+  const account = await server.createAccount();
+  const meetingType = await createMeetingType(account);
+  await createBooking(server, meetingType, server.getNextMondayAt('10:00'), { email: server.createEmailAddress() });
+  await renderApp({ account, path: `/meeting-types/${meetingType.id}/edit` });
+  await pressButton('Delete meeting type');
+  await screen.findByText('Turned off');
+
+  await pressButton('Save');
+
+  await screen.findByText('Meeting type saved');
+  expect(await listMeetingTypes(account)).toMatchObject([{ active: false }]);
 });
