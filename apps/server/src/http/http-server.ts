@@ -15,9 +15,12 @@ export interface HttpServer {
 
 const IDLE_CONNECTION_SWEEP_MS = 50;
 const CLOSE_TIMEOUT_MS = 10_000;
+/** Above the usual 60 s of a proxy, so that the client closes an idle connection and never reuses a closing one. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export async function startHttpServer(app: FetchApp, address: { port: number; host?: string }): Promise<HttpServer> {
-  const server = createServer(getRequestListener(app.fetch)).listen(address);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, getRequestListener(app.fetch));
+  server.listen(address);
   await once(server, 'listening');
 
   async function closeServer(): Promise<void> {
