@@ -1,5 +1,6 @@
 import { endpoints } from '@repo/contracts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { parsePushTarget } from '../src/features/notifications/push-target';
 import { returnToForeground } from './support/device-events';
 import {
@@ -11,6 +12,8 @@ import {
   server,
   typeText,
 } from './support/render-app';
+
+const SWITCH_VALUE_PROP = Platform.select({ ios: 'value', android: 'on' });
 
 /** Returns a list that collects each push token that the server accepts from `device`. */
 function recordRegisteredTokens(device) {
@@ -152,11 +155,11 @@ describe('toggles', () => {
     device.fetch = (url, init) =>
       init.method === 'PATCH' ? new Promise((_resolve, reject) => (rejectRequest = reject)) : fetch(url, init);
     fireEvent(toggle, 'valueChange', false);
-    await waitFor(() => expect(toggle).toHaveProp('value', false));
+    await waitFor(() => expect(toggle).toHaveProp(SWITCH_VALUE_PROP, false));
 
     rejectRequest(new TypeError('Network request failed'));
 
     await screen.findByText('Can’t reach the server');
-    await waitFor(() => expect(toggle).toHaveProp('value', true));
+    await waitFor(() => expect(toggle).toHaveProp(SWITCH_VALUE_PROP, true));
   });
 });
