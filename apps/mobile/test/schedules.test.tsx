@@ -30,7 +30,7 @@ async function pickTime(buttonName, time) {
 }
 
 async function closeWeekday(name) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', false);
 }
 
 test('a second range that ends at midnight is copied to the chosen days', async () => {

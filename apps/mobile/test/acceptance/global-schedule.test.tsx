@@ -13,7 +13,7 @@ describe('Global schedule', () => {
     await pressButton('Close');
 
     await pressButton(/^Global schedule/);
-    fireEvent(await screen.findByRole('switch', { name: 'Friday' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Friday'), 'valueChange', false);
     await pressButton('Save');
     await screen.findByText('Mon – Thu');
 
