@@ -5,13 +5,13 @@ import Link2 from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { useTheme } from '../ui/theme';
+import { useTabBarStyle } from '../ui/use-tab-bar-style';
 import { useOfflinePrefetch } from './use-offline-prefetch';
 
-const TAB_BAR_HEIGHT = 56;
+const NARROW_SCREEN_WIDTH = 360;
 
 const TABS = [
   { name: 'index', title: 'Agenda', icon: CalendarDays },
@@ -22,6 +22,7 @@ const TABS = [
 ];
 
 function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): ReactNode {
+  const fontSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 9.5 : 11;
   return (
     // Wider than its tab, so that "Meeting types" fits on a 320-point screen.
     <Text
@@ -29,7 +30,7 @@ function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): 
       color={isFocused ? 'accent' : 'textMuted'}
       isCentered
       allowFontScaling={false}
-      style={{ width: 84, fontSize: 11, lineHeight: 14 }}
+      style={{ width: 84, fontSize, lineHeight: 14 }}
     >
       {title}
     </Text>
@@ -37,15 +38,14 @@ function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): 
 }
 
 export function TabsLayout(): ReactNode {
-  const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
   useOfflinePrefetch();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, backgroundColor: colors.surface },
+        tabBarStyle,
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -16,7 +16,7 @@ interface BannerProps {
   icon: IconComponent;
   message: string;
   tone?: Tone;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
 }
 
 export function Banner({ icon, message, tone = 'warning', action }: BannerProps): ReactNode {
