@@ -30,7 +30,8 @@ function SignedInStack(): ReactNode {
     <Stack
       screenOptions={({ route }) => ({
         ...headerOptions,
-        presentation: route.name.startsWith('(modals)/') ? 'modal' : 'card',
+        // On iOS an explicit 'card' would open behind a modal that is showing.
+        presentation: route.name.startsWith('(modals)/') ? 'modal' : undefined,
       })}
     >
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
