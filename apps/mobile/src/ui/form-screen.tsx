@@ -4,6 +4,7 @@ import { useDeviceServices } from '../device/device-services';
 import { TextButton } from './button';
 import { ScrollContent } from './scroll-content';
 import { closeScreen, ModalScreen } from './stack-screen';
+import { showToast } from './toast';
 import type { SchemaForm } from './use-schema-form';
 import { useDiscardGuard } from './use-discard-guard';
 
@@ -35,16 +36,17 @@ export function FormScreen<Values extends FieldValues, Output>({
     closeScreen();
   }, [shouldClose, triggerHaptic]);
 
+  async function saveForm(): Promise<void> {
+    // The invalid field may be scrolled out of view, so a toast repeats its message.
+    const message = form.findValidationMessage();
+    if (message) showToast({ kind: 'error', title: 'Not saved', message });
+    setIsSaved(await form.submit());
+  }
+
   return (
     <ModalScreen
       title={title}
-      actions={
-        <TextButton
-          label={submitLabel}
-          isLoading={isSubmitting || shouldClose}
-          onPress={async () => setIsSaved(await form.submit())}
-        />
-      }
+      actions={<TextButton label={submitLabel} isLoading={isSubmitting || shouldClose} onPress={saveForm} />}
     >
       <ScrollContent>{children}</ScrollContent>
     </ModalScreen>

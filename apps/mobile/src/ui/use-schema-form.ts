@@ -1,18 +1,23 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import { RequestError } from '../api/request-error';
 
 export interface SchemaForm<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
   /** Validates, then calls `onSubmit`. Resolves to whether that succeeded. */
   submit: () => Promise<boolean>;
+  /** The schema's first message for the current values, or undefined if they are valid. */
+  findValidationMessage: () => string | undefined;
 }
 
 interface SchemaFormOptions<Values extends FieldValues, Output> {
   schema: v.GenericSchema<Values, Output>;
   defaultValues: NoInfer<DefaultValues<Values>>;
-  /** Usually a `mutateAsync`, which shows its own error toast. The field errors of a refusal go to their fields. */
+  /**
+   * Usually a `mutateAsync`, which shows its own error toast. The field errors of a refusal go to their fields.
+   * Resolve to `false` if the user declined a confirmation: the submit then counts as unsuccessful.
+   */
   onSubmit: (values: Output) => Promise<unknown>;
 }
 
@@ -31,8 +36,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     let hasSucceeded = false;
     try {
       await form.handleSubmit(async (values) => {
-        await onSubmit(values);
-        hasSucceeded = true;
+        hasSucceeded = (await onSubmit(values)) !== false;
       })();
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
@@ -44,5 +48,9 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     return hasSucceeded;
   }
 
-  return { ...form, submit: submitForm };
+  function findValidationMessage(): string | undefined {
+    return v.safeParse(schema, form.getValues()).issues?.[0].message;
+  }
+
+  return { ...form, submit: submitForm, findValidationMessage };
 }
