@@ -30,7 +30,10 @@ async function postponeJob(
   attemptCount: number,
 ): Promise<void> {
   const runAt = new Date(clock.getNow().getTime() + delayMs);
-  await collections.jobs.updateOne({ _id: job._id, claimId: job.claimId }, { $set: { runAt, attemptCount }, $unset: { claimId: '' } });
+  await collections.jobs.updateOne(
+    { _id: job._id, claimId: job.claimId },
+    { $set: { runAt, attemptCount }, $unset: { claimId: '' } },
+  );
 }
 
 async function runJob(context: Context, job: JobDocument): Promise<void> {

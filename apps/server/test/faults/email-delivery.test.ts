@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createMeetingType } from '../support/api-factories';
 import { countValues } from '../support/count-values';
-import { buildWorkdayStart, listIndexes, prepareBooking, startDeployment } from './deployment';
+import { buildWorkdayStart, listIndexes, prepareBooking, sendWithRetries, startDeployment } from './deployment';
 import { waitUntil } from './processes';
 
 /** Each booking emails its invitee and the host. */
@@ -14,7 +14,7 @@ const DELIVERY_TIMEOUT_MS = 150_000;
 async function createBookings(server) {
   const meetingType = await createMeetingType(server.host);
   for (const index of listIndexes(BOOKING_COUNT))
-    await prepareBooking(server, meetingType, buildWorkdayStart(index), index)();
+    await sendWithRetries(prepareBooking(server, meetingType, buildWorkdayStart(index), index));
 }
 
 async function listDeliveries({ listBookings }) {
