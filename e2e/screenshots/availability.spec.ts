@@ -1,4 +1,5 @@
 import { endpoints } from '@repo/contracts';
+import { HOUR_MS } from '@repo/time';
 import {
   captureScreen,
   createBooking,
@@ -116,6 +117,12 @@ test.describe('12-hour clock', () => {
   });
 });
 
+test('overview while it loads', async ({ page }) => {
+  await page.route('**/schedules', () => {});
+  await openApp(page, await server.createAccount(), '/availability');
+  await captureScreen(page, 'availability/overview-loading', 'Availability');
+});
+
 test('overview that fails to load', async ({ page }) => {
   await page.route('**/schedules', (route) => route.abort());
   await openApp(page, await server.createAccount(), '/availability');
@@ -138,15 +145,25 @@ test('reverse calendar', async ({ page }) => {
   await captureScreen(page, 'availability/feeds', 'Not syncing');
 });
 
+test('a feed that has failed for a day', async ({ page }) => {
+  const account = await server.createAccount();
+  await addFeed(account, 'login');
+  await page.clock.setSystemTime(Date.now() + 25 * HOUR_MS);
+  await openApp(page, account);
+  await captureScreen(page, 'availability/stale-feed-banner', 'A calendar stopped syncing');
+});
+
+test('why a time is closed, without a meeting type', async ({ page }) => {
+  await openApp(page, await server.createAccount(), '/why-closed');
+  await captureScreen(page, 'availability/why-closed-empty', 'No times to explain yet');
+});
+
 test('why a time is closed', async ({ page }) => {
   const account = await server.createAccount();
-  await openApp(page, account, '/why-closed');
-  await captureScreen(page, 'availability/why-closed-empty', 'No times to explain yet');
   const meetingType = await createMeetingType(account, { durationMin: 30, bufferAfterMin: 10 });
   const start = server.getNextMondayAt('09:00');
   await createBooking(server, meetingType, start);
   await addFeed(account, 'daily');
-  await page.evaluate(() => localStorage.clear());
-  await page.goto(`/why-closed?date=${start.slice(0, 10)}`);
+  await openApp(page, account, `/why-closed?date=${start.slice(0, 10)}`);
   await captureScreen(page, 'availability/why-closed', 'Overlaps a booking');
 });

@@ -28,16 +28,29 @@ test('results and editor of a poll with votes', async ({ page }) => {
   await captureScreen(page, 'polls/editor-with-votes', 'Times to vote on');
 });
 
+test('a poll without times', async ({ page }) => {
+  await openApp(page, await server.createAccount({ timeZone: 'Europe/Berlin' }), '/meeting-types/new');
+  await getField(page, 'Name').fill('Team offsite');
+  await getControl(page, 'Poll', 'radio').click();
+  await getControl(page, 'Save').click();
+  await captureScreen(page, 'polls/editor-error', 'Add at least one time');
+});
+
+test('results that fail to load', async ({ page }) => {
+  const host = await server.createAccount();
+  const { poll } = await createOpenPoll(server, host);
+  await page.route('**/poll', (route) => route.abort());
+  await openApp(page, host, `/polls/${poll.id}`);
+  await captureScreen(page, 'polls/results-error', 'Retry');
+});
+
 test('a new poll, from its editor to closing it without votes', async ({ page }) => {
   await openApp(page, await server.createAccount({ timeZone: 'Europe/Berlin' }), '/meeting-types');
   await getControl(page, 'Create meeting type').click();
   await getField(page, 'Name').fill('Team offsite');
   await getControl(page, 'Poll', 'radio').click();
-  await getControl(page, 'Save').click();
-  await captureScreen(page, 'polls/editor-error', 'Add at least one time');
   await getControl(page, 'Suggest free times').click();
   await getControl(page, /^Option 5 date/).waitFor();
-  await getControl(page, /^Closing date/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'polls/editor', 'Times to vote on');
   await getControl(page, 'Save').click();
   await getControl(page, /^Team offsite/).click();

@@ -22,6 +22,10 @@ async function createPollWithVote() {
   return { account, poll, monday };
 }
 
+async function listVoteCounts(account, { id }) {
+  return Object.values((await account.call(endpoints.getPollResults, { params: { id } })).voteCounts);
+}
+
 test('a picked date and time are read in the viewer’s zone', async () => {
   const account = await server.createAccount({ timeZone: 'Asia/Tokyo' });
   const date = server.getNextMondayAt('00:00').slice(0, 10);
@@ -69,6 +73,49 @@ test('removing a candidate with votes asks first', async () => {
   expect(screen.getByText('1 vote')).toBeOnTheScreen();
 });
 
+test('a confirmed removal is saved without a second question', async () => {
+  const { account, poll } = await createPollWithVote();
+  const device = await renderApp({ account, path: `/meeting-types/${poll.id}/edit` });
+  await pressButton(/^Remove Mon/);
+  await waitFor(() => expect(screen.queryByText('1 vote')).not.toBeOnTheScreen());
+
+  await pressButton('Save');
+
+  await screen.findByText('Poll saved');
+  expect(device.state.confirmations).toHaveLength(1);
+});
+
+describe('a vote that arrives for a removed candidate before the save', () => {
+  async function removeCandidateThenVote() {
+    const account = await server.createAccount();
+    const { poll, monday } = await createOpenPoll(server, account);
+    const device = await renderApp({ account, path: `/meeting-types/${poll.id}/edit` });
+    await pressButton(/^Remove Mon/);
+    await voteAs(server, poll, 'Mei Tanaka', [monday]);
+    return { account, poll, device };
+  }
+
+  test('is deleted after a confirmation', async () => {
+    const { account, poll, device } = await removeCandidateThenVote();
+
+    await pressButton('Save');
+
+    await screen.findByText('Poll saved');
+    expect(device.state.confirmations).toMatchObject([{ title: 'Delete 1 vote?' }]);
+    expect(await listVoteCounts(account, poll)).toEqual([0, 0]);
+  });
+
+  test('returns to the editor with its candidate when the user declines', async () => {
+    const { account, poll, device } = await removeCandidateThenVote();
+    device.state.confirmationAnswer = false;
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('1 vote')).toBeOnTheScreen();
+    expect(await listVoteCounts(account, poll)).toEqual([1, 0, 0]);
+  });
+});
+
 test('adding a candidate keeps the votes for the others', async () => {
   const { account, poll } = await createPollWithVote();
   await renderApp({ account, path: `/meeting-types/${poll.id}/edit` });
@@ -77,8 +124,7 @@ test('adding a candidate keeps the votes for the others', async () => {
   await pressButton('Save');
 
   await screen.findByText('Poll saved');
-  const { voteCounts } = await account.call(endpoints.getPollResults, { params: { id: poll.id } });
-  expect(Object.values(voteCounts)).toEqual([1, 0, 0, 0]);
+  expect(await listVoteCounts(account, poll)).toEqual([1, 0, 0, 0]);
 });
 
 test('the first vote locks the kind and the duration', async () => {
@@ -118,6 +164,16 @@ test('a closed poll can still be confirmed', async () => {
 
   expect(await screen.findByText('Voting closed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Confirm Mon.* for 1 person$/ })).toBeEnabled();
+});
+
+test('a confirmed poll opens its booking', async () => {
+  const { account, poll, monday } = await createPollWithVote();
+  await account.call(endpoints.confirmPoll, { params: { id: poll.id }, body: { start: monday } });
+  await renderApp({ account, path: `/polls/${poll.id}` });
+
+  await pressButton('View booking');
+
+  expect(await screen.findByRole('button', { name: 'Reschedule' })).toBeOnTheScreen();
 });
 
 test('deleting a poll from its results returns to the list', async () => {

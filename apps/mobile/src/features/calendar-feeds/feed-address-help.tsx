@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { Card, Section } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -8,7 +9,7 @@ import { Text } from '../../ui/text';
 const STEPS_BY_PROVIDER = {
   google: [
     'Open calendar.google.com on a computer. The phone app doesn’t show the address.',
-    'Open Settings, and choose your calendar under “Settings for my calendars”.',
+    'Under “My calendars”, open the menu beside your calendar and choose “Settings and sharing”.',
     'Under “Integrate calendar”, copy “Secret address in iCal format”.',
   ],
   outlook: [
@@ -17,7 +18,7 @@ const STEPS_BY_PROVIDER = {
     'Copy the ICS link, not the HTML link.',
   ],
   icloud: [
-    'Open the Calendar app on your iPhone and show your list of calendars.',
+    'Open the Calendar app on your iPhone or iPad and tap Calendars.',
     'Tap the info button beside your calendar and turn on Public Calendar.',
     'Tap Share Link, then Copy.',
   ],
@@ -39,12 +40,20 @@ export function FeedAddressHelp(): ReactNode {
       <SegmentedControl options={PROVIDER_OPTIONS} value={provider} onChange={setProvider} />
       <Card isPadded>
         {STEPS_BY_PROVIDER[provider].map((step, stepIndex) => (
-          <Row key={step} gap="md" style={{ alignItems: 'flex-start' }}>
-            <Badge tone="accent" label={String(stepIndex + 1)} />
-            <Text style={{ flex: 1 }}>{step}</Text>
+          <Row key={step} gap="md" style={styles.step}>
+            <Row style={styles.stepNumber}>
+              <Badge tone="accent" label={String(stepIndex + 1)} />
+            </Row>
+            <Text style={styles.stepText}>{step}</Text>
           </Row>
         ))}
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  stepNumber: { justifyContent: 'center', minWidth: 26 },
+  stepText: { flex: 1 },
+});

@@ -29,6 +29,10 @@ function FeedActions({ feed: { id, hostName } }: { feed: CalendarFeed }): ReactN
   const syncFeed = useSyncCalendarFeedMutation();
   const removeFeed = useRemoveCalendarFeedMutation();
 
+  function requestSync(): void {
+    syncFeed.mutate({ params: { id } }, { onSuccess: (feed) => showToast(describeSyncResult(feed)) });
+  }
+
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Remove the calendar from ${hostName}?`,
@@ -36,7 +40,8 @@ function FeedActions({ feed: { id, hostName } }: { feed: CalendarFeed }): ReactN
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) removeFeed.mutate({ params: { id } });
+    if (isConfirmed)
+      removeFeed.mutate({ params: { id } }, { onSuccess: () => showToast({ title: 'Calendar removed' }) });
   }
 
   return (
@@ -47,9 +52,7 @@ function FeedActions({ feed: { id, hostName } }: { feed: CalendarFeed }): ReactN
         icon={RefreshCw}
         label="Sync now"
         isLoading={syncFeed.isPending}
-        onPress={() =>
-          syncFeed.mutate({ params: { id } }, { onSuccess: (feed) => showToast(describeSyncResult(feed)) })
-        }
+        onPress={requestSync}
         style={{ flexGrow: 1 }}
       />
       <Button

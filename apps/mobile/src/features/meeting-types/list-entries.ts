@@ -1,4 +1,4 @@
-import { normalizeSearchText, type MeetingType, type User } from '@repo/contracts';
+import { matchesSearch, normalizeSearchText, type MeetingType, type User } from '@repo/contracts';
 
 /** A string is the title of the section that follows it. */
 export type ListEntry = MeetingType | string;
@@ -7,9 +7,8 @@ export function isSoleHost({ hosts }: MeetingType, userId: string): boolean {
   return hosts.length === 1 && hosts[0]?.id === userId;
 }
 
-function matchesSearch({ name, hosts }: MeetingType, searchText: string): boolean {
-  const text = [name, ...hosts.map(({ displayName }) => displayName)].join(' ');
-  return normalizeSearchText(text).includes(normalizeSearchText(searchText).trim());
+function buildSearchText({ name, hosts }: MeetingType): string {
+  return normalizeSearchText([name, ...hosts.map(({ displayName }) => displayName)].join(' '));
 }
 
 function buildSection(title: string, meetingTypes: MeetingType[]): ListEntry[] {
@@ -17,8 +16,8 @@ function buildSection(title: string, meetingTypes: MeetingType[]): ListEntry[] {
 }
 
 /** Lists the types that `user` hosts alone, then the organization's others. */
-export function buildListEntries(meetingTypes: MeetingType[], user: User, searchText: string): ListEntry[] {
-  const matches = meetingTypes.filter((meetingType) => matchesSearch(meetingType, searchText));
+export function buildListEntries(meetingTypes: MeetingType[], user: User, search: string): ListEntry[] {
+  const matches = meetingTypes.filter((meetingType) => matchesSearch(buildSearchText(meetingType), search));
   const ownTypes = matches.filter((meetingType) => isSoleHost(meetingType, user.id));
   const teamTypes = matches.filter((meetingType) => !isSoleHost(meetingType, user.id));
   return [...buildSection('Yours', ownTypes), ...buildSection(user.organization?.name ?? 'Team', teamTypes)];

@@ -6,6 +6,11 @@ export function usePollResultsQuery(id: string): ApiQuery<typeof endpoints.getPo
   return useApiQuery('polls', endpoints.getPollResults, { params: { id } }, { refetchOnMount: 'always' });
 }
 
+/** It writes nothing, but is a mutation because it runs once, as a step of saving, and must fail while offline. */
+export function useFetchPollResultsMutation(): ApiMutation<typeof endpoints.getPollResults> {
+  return useApiMutation(endpoints.getPollResults, { invalidates: ['meetingTypes'] });
+}
+
 export function useConfirmPollMutation(): ApiMutation<typeof endpoints.confirmPoll> {
   return useApiMutation(endpoints.confirmPoll, {
     invalidates: ['polls', 'meetingTypes', 'bookings', 'clients', 'slots'],

@@ -2,8 +2,8 @@ import { endpoints } from '@repo/contracts';
 import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery, type ApiQuery } from '../../api/use-api-query';
 
-export function useSchedulesQuery(): ApiQuery<typeof endpoints.listSchedules> {
-  return useApiQuery('schedules', endpoints.listSchedules, {}, { isPersisted: true });
+export function useSchedulesQuery(options?: { refetchOnMount: 'always' }): ApiQuery<typeof endpoints.listSchedules> {
+  return useApiQuery('schedules', endpoints.listSchedules, {}, { isPersisted: true, ...options });
 }
 
 export function useHolidayCountriesQuery(): ApiQuery<typeof endpoints.listHolidayCountries> {

@@ -7,7 +7,7 @@ import { FormIntegerField } from '../../../ui/form-fields';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { SPACING } from '../../../ui/theme';
-import { FieldNote } from './field-note';
+import { FieldNote } from '../../../ui/field-note';
 import type { EditorSectionProps } from './meeting-type-form';
 
 const COMMON_DURATIONS_MIN = [15, 30, 45, 60, 90];

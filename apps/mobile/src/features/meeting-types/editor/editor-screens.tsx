@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { QueryView } from '../../../ui/query-view';
 import { ModalScreen } from '../../../ui/stack-screen';
+import { useHasFreshData } from '../../../ui/use-has-fresh-data';
 import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
 import { useMeetingTypeQuery, useMeetingTypesQuery } from '../queries';
@@ -31,11 +32,11 @@ export function EditMeetingTypeScreen({ meetingTypeId }: { meetingTypeId: string
   const user = useCurrentUser();
   const now = useNow();
   const query = useMeetingTypeQuery(meetingTypeId);
+  const hasFreshData = useHasFreshData(query);
   const meetingType = query.data;
   const title = meetingType?.poll ? 'Edit poll' : 'Edit meeting type';
   if (meetingType && !meetingType.canEdit) return <ReadOnlySettingsScreen meetingType={meetingType} />;
-  // A save replaces every setting, so the form must not start from cached values.
-  if (!meetingType || !query.isFetchedAfterMount) return <PendingEditorScreen title={title} query={query} />;
+  if (!meetingType || !hasFreshData) return <PendingEditorScreen title={title} query={query} />;
   return (
     <MeetingTypeEditor
       title={title}

@@ -9,7 +9,7 @@ import { SelectionMark } from '../../../ui/selection-mark';
 import { Sheet } from '../../../ui/sheet';
 import { useCurrentUser } from '../../auth/current-user';
 import { useOrganizationQuery } from '../../organizations/queries';
-import { FieldNote } from './field-note';
+import { FieldNote } from '../../../ui/field-note';
 
 interface HostPickerSheetProps {
   hostIds: string[];

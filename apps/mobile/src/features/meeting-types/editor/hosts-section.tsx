@@ -1,10 +1,11 @@
-import type { HostMode, Scope } from '@repo/contracts';
+import type { HostMode } from '@repo/contracts';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Card, Section } from '../../../ui/card';
 import { FormSelectRow } from '../../../ui/form-fields';
 import { ListRow } from '../../../ui/list-row';
+import { ScopeSection } from '../../../ui/scope-section';
 import type { Option } from '../../../ui/segmented-control';
 import { useCurrentUser } from '../../auth/current-user';
 import { useOrganizationQuery } from '../../organizations/queries';
@@ -16,27 +17,6 @@ const HOST_MODE_OPTIONS: Option<HostMode>[] = [
   { value: 'collective', label: HOST_MODE_LABELS.collective, description: 'All hosts attend, so all must be free' },
   { value: 'round_robin', label: HOST_MODE_LABELS.round_robin, description: 'One free host attends, taking turns' },
 ];
-
-function ScopeRow({
-  control,
-  meetingType,
-  organizationName,
-}: EditorSectionProps & { organizationName: string }): ReactNode {
-  if (meetingType?.orgId) return <ListRow title="Belongs to" value={organizationName} />;
-  const options: Option<Scope>[] = [
-    { value: 'organization', label: organizationName, description: 'Admins can see and manage it and its bookings' },
-    { value: 'personal', label: 'Personal', description: 'Teammates see its bookings only as busy time' },
-  ];
-  return (
-    <FormSelectRow
-      control={control}
-      name="scope"
-      label="Belongs to"
-      hint="Once it’s saved to the organization, it can’t be made personal."
-      options={options}
-    />
-  );
-}
 
 function HostsRow({ control, meetingType }: EditorSectionProps): ReactNode {
   const user = useCurrentUser();
@@ -70,18 +50,30 @@ function HostsRow({ control, meetingType }: EditorSectionProps): ReactNode {
 
 export function HostsSection({ control, meetingType }: EditorSectionProps): ReactNode {
   const { organization } = useCurrentUser();
-  const [kind, scope, hostIds] = useWatch({ control, name: ['kind', 'scope', 'hostIds'] });
+  const { field: scope } = useController({ control, name: 'scope' });
+  const [kind, hostIds] = useWatch({ control, name: ['kind', 'hostIds'] });
   if (!organization) return null;
-  const isInOrganization = scope === 'organization';
   return (
-    <Section title="Who">
-      <Card>
-        <ScopeRow control={control} meetingType={meetingType} organizationName={organization.name} />
-        {isInOrganization && <HostsRow control={control} meetingType={meetingType} />}
-        {isInOrganization && hostIds.length > 1 && kind === 'one_on_one' && (
-          <FormSelectRow control={control} name="hostMode" label="Who attends" options={HOST_MODE_OPTIONS} />
-        )}
-      </Card>
-    </Section>
+    <>
+      <ScopeSection
+        value={scope.value}
+        onChange={scope.onChange}
+        descriptions={{
+          personal: 'Teammates see its bookings only as busy time.',
+          organization: `Admins of ${organization.name} can manage it and its bookings. It can’t be made personal later.`,
+        }}
+        disabled={Boolean(meetingType?.orgId)}
+      />
+      {scope.value === 'organization' && (
+        <Section title="Who">
+          <Card>
+            <HostsRow control={control} meetingType={meetingType} />
+            {hostIds.length > 1 && kind === 'one_on_one' && (
+              <FormSelectRow control={control} name="hostMode" label="Who attends" options={HOST_MODE_OPTIONS} />
+            )}
+          </Card>
+        </Section>
+      )}
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { FormIntegerField } from '../../../ui/form-fields';
 import { Column } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { KIND_LABELS } from '../meeting-type-labels';
-import { FieldNote } from './field-note';
+import { FieldNote } from '../../../ui/field-note';
 import type { EditorSectionProps } from './meeting-type-form';
 
 const KIND_OPTIONS = meetingKindSchema.options.map((kind) => ({ value: kind, label: KIND_LABELS[kind] }));

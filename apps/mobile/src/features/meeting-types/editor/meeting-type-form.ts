@@ -24,7 +24,7 @@ export interface EditorSectionProps {
 }
 
 /** Resets the fields that the editor hides for the chosen kind and scope, so that they cannot block a save. */
-export function resetHiddenFields(values: MeetingTypeFormValues): v.InferInput<typeof meetingTypeInputSchema> {
+function resetHiddenFields(values: MeetingTypeFormValues): v.InferInput<typeof meetingTypeInputSchema> {
   const { kind, scope, poll, maxParticipants, hostIds, hostMode } = values;
   return {
     ...values,

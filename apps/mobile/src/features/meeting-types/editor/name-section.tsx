@@ -30,7 +30,7 @@ function ColorPicker({ control }: EditorSectionProps): ReactNode {
   );
 }
 
-export function NameSection({ control }: EditorSectionProps): ReactNode {
+export function NameSection({ control, meetingType }: EditorSectionProps): ReactNode {
   return (
     <Card>
       <FormTextField
@@ -40,13 +40,14 @@ export function NameSection({ control }: EditorSectionProps): ReactNode {
         label="Name"
         placeholder="Discovery call"
         enterKeyHint="done"
+        autoFocus={!meetingType}
       />
       <FormTextField
         control={control}
         name="description"
         variant="row"
         label="Description"
-        placeholder="What people should know before they book"
+        placeholder="Shown on your booking page"
         multiline
       />
       <ColorPicker control={control} />

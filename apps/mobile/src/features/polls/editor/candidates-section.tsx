@@ -7,7 +7,7 @@ import { Card, Section } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
-import { FieldNote } from '../../meeting-types/editor/field-note';
+import { FieldNote } from '../../../ui/field-note';
 import type { EditorSectionProps } from '../../meeting-types/editor/meeting-type-form';
 import { CandidateEditorRow } from './candidate-editor-row';
 import { createNextCandidate } from './poll-defaults';

@@ -10,7 +10,7 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useNow } from '../../../ui/use-now';
-import { FieldNote } from '../../meeting-types/editor/field-note';
+import { FieldNote } from '../../../ui/field-note';
 import type { EditorSectionProps } from '../../meeting-types/editor/meeting-type-form';
 import { CandidatesSection } from './candidates-section';
 import { DateTimeChips } from './date-time-chips';

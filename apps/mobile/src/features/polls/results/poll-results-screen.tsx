@@ -16,7 +16,7 @@ import { ListSkeleton } from '../../../ui/skeleton';
 import { closeScreen, StackScreen } from '../../../ui/stack-screen';
 import { SPACING } from '../../../ui/theme';
 import { useCurrentUser } from '../../auth/current-user';
-import { FieldNote } from '../../meeting-types/editor/field-note';
+import { FieldNote } from '../../../ui/field-note';
 import { openMeetingTypeSettings, openShareScreen } from '../../meeting-types/navigation';
 import { useMeetingTypeQuery } from '../../meeting-types/queries';
 import { usePollResultsQuery } from '../queries';

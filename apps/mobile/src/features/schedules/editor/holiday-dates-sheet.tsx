@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTimeFormatter } from '../../../device/use-time-formatter';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { FieldNote } from '../../../ui/field-note';
 import { ListRow } from '../../../ui/list-row';
 import { QueryView } from '../../../ui/query-view';
 import { Sheet } from '../../../ui/sheet';
@@ -60,9 +61,7 @@ export function HolidayDatesSheet({
   const query = useHolidaysQuery(countryCode);
   return (
     <Sheet title="Holidays in the next year" onClose={onClose}>
-      <Text size="small" color="textMuted">
-        Opening a holiday adds a date override with your usual hours.
-      </Text>
+      <FieldNote hint="Opening a holiday adds a date override with your usual hours." />
       <QueryView query={query} isInline>
         {({ items }) => (
           <Card>

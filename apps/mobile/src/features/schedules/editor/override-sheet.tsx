@@ -6,9 +6,9 @@ import { useTimeFormatter } from '../../../device/use-time-formatter';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { DateRangeCalendar, type DateRange } from '../../../ui/date-range-calendar';
+import { FieldNote } from '../../../ui/field-note';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Sheet } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
 import { removeOverrides, setOverrides, type DateOverride, type OverridePeriod } from '../date-overrides';
 import { formatPeriod } from '../schedule-labels';
 import { findRangesError, getUsualRanges, sortRanges, type WeeklyHours } from '../time-ranges';
@@ -41,6 +41,11 @@ export function OverrideSheet({ overrides, onChange, today, weekly, period, onCl
   const otherOverrides = period ? removeOverrides(overrides, period) : overrides;
   const replacedDateCount = otherOverrides.length - removeOverrides(otherOverrides, dates).length;
 
+  function changeIsClosed(shouldClose: boolean): void {
+    if (shouldClose) setRanges([]);
+    else if (isClosed) setRanges(getUsualRanges(weekly, getWeekday(dates.startDate)));
+  }
+
   function applyOverrides(changedOverrides: DateOverride[]): void {
     onClose();
     onChange(changedOverrides);
@@ -48,17 +53,9 @@ export function OverrideSheet({ overrides, onChange, today, weekly, period, onCl
 
   return (
     <Sheet title={period ? 'Edit date override' : 'New date override'} onClose={onClose}>
-      <Text size="small" color="textMuted">
-        Tap a date. For several days, tap the last one too.
-      </Text>
+      <FieldNote hint="Tap a date. For several days, tap the last one too." />
       <DateRangeCalendar value={dates} onChange={setDates} minDate={today} maxDayCount={LIMITS.maxHorizonDays} />
-      <SegmentedControl
-        options={IS_CLOSED_OPTIONS}
-        value={isClosed}
-        onChange={(shouldClose) =>
-          shouldClose !== isClosed && setRanges(shouldClose ? [] : getUsualRanges(weekly, getWeekday(dates.startDate)))
-        }
-      />
+      <SegmentedControl options={IS_CLOSED_OPTIONS} value={isClosed} onChange={changeIsClosed} />
       {!isClosed && <TimeRangesEditor ranges={ranges} onChange={setRanges} />}
       {replacedDateCount > 0 && (
         <Banner icon={Info} message={`This replaces the override on ${formatCount(replacedDateCount, 'date')}.`} />

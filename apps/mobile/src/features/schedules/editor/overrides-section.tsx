@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTimeFormatter } from '../../../device/use-time-formatter';
 import { TextButton } from '../../../ui/button';
 import { Card, Section } from '../../../ui/card';
+import { FieldNote } from '../../../ui/field-note';
 import { ListRow } from '../../../ui/list-row';
-import { Text } from '../../../ui/text';
 import { groupOverrides, type OverridePeriod } from '../date-overrides';
 import { describeDayHours, formatPeriod } from '../schedule-labels';
 import { OverrideSheet, type OverridesProps } from './override-sheet';
@@ -34,11 +34,7 @@ export function OverridesSection({ error, ...props }: OverridesProps & { error?:
           />
         )}
       </Card>
-      {error && (
-        <Text role="alert" size="small" color="danger">
-          {error}
-        </Text>
-      )}
+      <FieldNote error={error} />
       {sheet && <OverrideSheet {...props} period={sheet.period} onClose={() => setSheet(undefined)} />}
     </Section>
   );

@@ -2,19 +2,18 @@ import type { Schedule } from '@repo/contracts';
 import { getLocalDate } from '@repo/time';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { runIfOnline } from '../../../api/online';
 import { RequestError } from '../../../api/request-error';
-import { useDeviceServices } from '../../../device/device-services';
-import { Button } from '../../../ui/button';
 import { FormScreen } from '../../../ui/form-screen';
 import { QueryView } from '../../../ui/query-view';
 import { ListSkeleton } from '../../../ui/skeleton';
 import { ModalScreen } from '../../../ui/stack-screen';
 import { Text } from '../../../ui/text';
+import { useHasFreshData } from '../../../ui/use-has-fresh-data';
 import { useNow } from '../../../ui/use-now';
-import { useDeleteScheduleMutation, useSchedulesQuery } from '../queries';
+import { useSchedulesQuery } from '../queries';
 import { formatUsage } from '../schedule-labels';
 import { AffectedBookingsSheet } from './affected-bookings-sheet';
+import { DeleteScheduleButton } from './delete-schedule-button';
 import { DetailsSection } from './details-section';
 import { HolidaysSection } from './holidays-section';
 import { OverridesSection } from './overrides-section';
@@ -47,22 +46,10 @@ function getEditorTitle(schedule?: Schedule): string {
 }
 
 function ScheduleEditor({ schedule }: { schedule?: Schedule }): ReactNode {
-  const { confirmAction } = useDeviceServices();
-  const { form, isSaved, prompt } = useScheduleForm(schedule);
-  const deleteSchedule = useDeleteScheduleMutation();
-
-  async function confirmDeletion({ id, name }: Schedule): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: `Delete “${name}”?`,
-      message: 'Its hours and date overrides are deleted. Bookings stay.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteSchedule.mutate({ params: { id } });
-  }
-
+  const { form, prompt } = useScheduleForm(schedule);
+  const [isDeleted, setIsDeleted] = useState(false);
   return (
-    <FormScreen title={getEditorTitle(schedule)} form={form} isFinished={isSaved || deleteSchedule.isSuccess}>
+    <FormScreen title={getEditorTitle(schedule)} form={form} isFinished={isDeleted}>
       {schedule && (
         <Text size="small" color="textMuted" isCentered>
           {formatUsage(schedule)}
@@ -72,13 +59,7 @@ function ScheduleEditor({ schedule }: { schedule?: Schedule }): ReactNode {
       <HoursSections control={form.control} />
       {schedule && <UsageSection schedule={schedule} />}
       {schedule && !schedule.isGlobal && (
-        <Button
-          variant="danger"
-          label="Delete schedule"
-          disabled={schedule.meetingTypes.length > 0}
-          isLoading={deleteSchedule.isPending}
-          onPress={() => runIfOnline(() => confirmDeletion(schedule))}
-        />
+        <DeleteScheduleButton schedule={schedule} onDeleted={() => setIsDeleted(true)} />
       )}
       {prompt && <AffectedBookingsSheet {...prompt} />}
     </FormScreen>
@@ -90,15 +71,15 @@ export function NewScheduleScreen(): ReactNode {
 }
 
 export function EditScheduleScreen({ scheduleId }: { scheduleId: string }): ReactNode {
-  const query = useSchedulesQuery();
+  const query = useSchedulesQuery({ refetchOnMount: 'always' });
+  const hasFreshData = useHasFreshData(query);
+  // Kept in state, so that the editor stays mounted while a deletion removes the schedule from the list.
   const [schedule, setSchedule] = useState<Schedule>();
-  // A save replaces the whole schedule, so the form starts from fetched data, not from an old offline copy.
-  // It keeps that copy, so that it stays mounted while a deletion removes the schedule from the list.
-  const loadedSchedule = query.isFetching ? undefined : query.data?.items.find(({ id }) => id === scheduleId);
-  if (loadedSchedule && !schedule) setSchedule(loadedSchedule);
+  const listedSchedule = query.data?.items.find(({ id }) => id === scheduleId);
+  if (hasFreshData && listedSchedule && !schedule) setSchedule(listedSchedule);
   if (schedule) return <ScheduleEditor schedule={schedule} />;
 
-  const error = query.data && !query.isFetching ? new RequestError('not_found') : query.error;
+  const error = hasFreshData ? new RequestError('not_found') : query.error;
   return (
     <ModalScreen title="Schedule">
       <QueryView query={{ ...query, data: undefined, error }} skeleton={<ListSkeleton rowCounts={[1, 7]} />}>

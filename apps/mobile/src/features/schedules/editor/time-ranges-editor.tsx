@@ -7,6 +7,7 @@ import { useTimeFormatter } from '../../../device/use-time-formatter';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Chip } from '../../../ui/chip';
+import { FieldNote } from '../../../ui/field-note';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
@@ -54,16 +55,6 @@ function TimeChip({ range, bound, onChange }: TimeChipProps): ReactNode {
   );
 }
 
-export function RangesError({ ranges }: { ranges: TimeRange[] }): ReactNode {
-  const error = findRangesError(ranges);
-  if (!error) return null;
-  return (
-    <Text role="alert" size="small" color="danger">
-      {error}
-    </Text>
-  );
-}
-
 interface TimeRangesEditorProps {
   ranges: TimeRange[];
   onChange: (ranges: TimeRange[]) => void;
@@ -98,7 +89,7 @@ export function TimeRangesEditor({ ranges, onChange }: TimeRangesEditorProps): R
           <ListRow icon={Plus} color="accent" title="Add hours" onPress={() => onChange([...ranges, nextRange])} />
         )}
       </Card>
-      <RangesError ranges={ranges} />
+      <FieldNote error={findRangesError(ranges)} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useNow } from '../../../ui/use-now';
 import { useSchemaForm, type SchemaForm } from '../../../ui/use-schema-form';
 import { useCurrentUser } from '../../auth/current-user';
 import { useCreateScheduleMutation, useListAffectedBookingsMutation, useUpdateScheduleMutation } from '../queries';
-import { DEFAULT_RANGES, findRangesError } from '../time-ranges';
+import { DEFAULT_RANGES } from '../time-ranges';
 
 export type ScheduleForm = SchemaForm<ScheduleInput, ScheduleInput>;
 
@@ -19,7 +19,6 @@ export interface AffectedBookingsPrompt {
 
 interface ScheduleFormState {
   form: ScheduleForm;
-  isSaved: boolean;
   /** Set while a save waits for the user's answer. */
   prompt: AffectedBookingsPrompt | undefined;
 }
@@ -46,8 +45,8 @@ function omitPastOverrides(schedule: Schedule, now: number): ScheduleInput {
 export function useScheduleForm(schedule?: Schedule): ScheduleFormState {
   const user = useCurrentUser();
   const now = useNow();
-  const createSchedule = useCreateScheduleMutation();
-  const updateSchedule = useUpdateScheduleMutation();
+  const createMutation = useCreateScheduleMutation();
+  const updateMutation = useUpdateScheduleMutation();
   const listAffectedBookings = useListAffectedBookingsMutation();
   const [prompt, setPrompt] = useState<AffectedBookingsPrompt>();
 
@@ -59,32 +58,24 @@ export function useScheduleForm(schedule?: Schedule): ScheduleFormState {
     return shouldSave;
   }
 
+  async function createSchedule(body: ScheduleInput): Promise<void> {
+    await createMutation.mutateAsync({ body });
+    showToast({ title: 'Schedule created', message: 'Choose it in a meeting type to use it.' });
+  }
+
+  async function updateSchedule(id: string, body: ScheduleInput): Promise<boolean> {
+    if (!(await confirmAffectedBookings(id, body))) return false;
+    await updateMutation.mutateAsync({ params: { id }, body });
+    showToast({ title: 'Schedule saved' });
+    return true;
+  }
+
   const form = useSchemaForm<ScheduleInput, ScheduleInput>({
     // A request may omit parts of the hours, but the editor's values are always complete.
     schema: scheduleInputSchema as GenericSchema<ScheduleInput>,
     defaultValues: schedule ? omitPastOverrides(schedule, now) : buildNewScheduleValues(user),
-    async onSubmit(body) {
-      if (!schedule) {
-        await createSchedule.mutateAsync({ body });
-        showToast({ title: 'Schedule created', message: 'Choose it in a meeting type to use it.' });
-      } else if (await confirmAffectedBookings(schedule.id, body)) {
-        await updateSchedule.mutateAsync({ params: { id: schedule.id }, body });
-        showToast({ title: 'Schedule saved' });
-      }
-    },
+    onSubmit: (body) => (schedule ? updateSchedule(schedule.id, body) : createSchedule(body)),
   });
 
-  /** A declined prompt is a successful submit that saves nothing, so `isSaved` closes the screen instead. */
-  async function submitForm(): Promise<false> {
-    const hoursError = Object.values(form.getValues('weekly')).map(findRangesError).find(Boolean);
-    if (hoursError) showToast({ kind: 'error', title: 'Check your weekly hours', message: hoursError });
-    await form.submit();
-    return false;
-  }
-
-  return {
-    form: { ...form, submit: submitForm },
-    isSaved: createSchedule.isSuccess || updateSchedule.isSuccess,
-    prompt,
-  };
+  return { form, prompt };
 }

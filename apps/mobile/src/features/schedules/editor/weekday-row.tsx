@@ -6,13 +6,13 @@ import { useDeviceServices } from '../../../device/device-services';
 import { useTimeFormatter } from '../../../device/use-time-formatter';
 import { IconButton } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
+import { FieldNote } from '../../../ui/field-note';
 import { Column, Row } from '../../../ui/layout';
 import { Toggle } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { formatHours } from '../schedule-labels';
-import { findNextRange, sortRanges, type TimeRange } from '../time-ranges';
-import { RangesError } from './time-ranges-editor';
+import { findNextRange, findRangesError, sortRanges, type TimeRange } from '../time-ranges';
 
 /** Tells whether a range fits between the day's name and its buttons. */
 function useHasInlineSpace(): boolean {
@@ -86,7 +86,7 @@ export function WeekdayRow({ weekday, ranges, usualRanges, onChange, onEdit, onC
         )}
       </Row>
       {!hasInlineSpace && chips}
-      <RangesError ranges={ranges} />
+      <FieldNote error={findRangesError(ranges)} />
     </Column>
   );
 }

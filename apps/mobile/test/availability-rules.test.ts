@@ -2,6 +2,7 @@ import { createTimeFormatter } from '@repo/time';
 import { groupOverrides, setOverrides } from '../src/features/schedules/date-overrides';
 import { formatPeriod, summarizeWeek } from '../src/features/schedules/schedule-labels';
 import { findNextRange, findRangesError, getUsualRanges, setRangeTime } from '../src/features/schedules/time-ranges';
+import { foldExplanations } from '../src/features/slots/why-closed/explanation-runs';
 
 const formatter = createTimeFormatter({ timeZone: 'UTC' });
 const MORNING = { start: '09:00', end: '12:00' };
@@ -65,4 +66,26 @@ test.each([
   const weekly = { 0: [MORNING], 1: [MORNING], 2: [MORNING], 4: [MORNING] };
 
   expect(summarizeWeek(weekly, firstWeekday, formatter).map(({ label }) => label)).toEqual(expectedLabels);
+});
+
+describe('slot explanations', () => {
+  test('times of different bookings are separate runs', () => {
+    const explanations = [
+      { start: '2027-03-01T09:00:00Z', reason: 'booking', bookingId: 'first' },
+      { start: '2027-03-01T10:00:00Z', reason: 'booking', bookingId: 'second' },
+    ];
+
+    expect(foldExplanations(explanations, 0).map(({ bookingId }) => bookingId)).toEqual(['first', 'second']);
+  });
+
+  test('a time before now is past, not too soon', () => {
+    const explanations = [
+      { start: '2027-03-01T09:00:00Z', reason: 'notice' },
+      { start: '2027-03-01T10:00:00Z', reason: 'notice' },
+    ];
+
+    const runs = foldExplanations(explanations, Date.parse('2027-03-01T09:30:00Z'));
+
+    expect(runs.map(({ reason }) => reason)).toEqual(['past', 'notice']);
+  });
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/theme';
+import { Text } from './text';
+import { SPACING } from './theme';
 
 /** Shows `error`, or else `hint`, below a control that has no line of its own for them. */
 export function FieldNote({ error, hint }: { error?: string; hint?: string }): ReactNode {
