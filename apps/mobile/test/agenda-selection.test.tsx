@@ -1,4 +1,5 @@
 import { endpoints } from '@repo/contracts';
+import { HOUR_MS } from '@repo/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import {
@@ -10,7 +11,7 @@ import {
   selectRows,
 } from './support/agenda';
 import { setBookingState } from './support/bookings';
-import { openTab, pressButton, renderApp, server, typeText } from './support/render-app';
+import { createDevice, openTab, pressButton, renderApp, server, typeText } from './support/render-app';
 
 async function renderAgenda() {
   const { account, bookings } = await createHostWithBookings({
@@ -173,5 +174,54 @@ describe('bulk delete', () => {
     expect(await screen.findByText('1 deleted')).toBeOnTheScreen();
     expect(await screen.findByText('No past meetings')).toBeOnTheScreen();
     expect((await account.call(endpoints.listBookings, { query: { filter: 'past' } })).items).toEqual([]);
+  });
+});
+
+describe('a long list', () => {
+  /** Answers the list request with one page of `bookingCount` copies of a real booking. */
+  async function renderLongAgenda(bookingCount) {
+    const { account } = await createHostWithBookings({ '10:00': 'Mei Tanaka' });
+    const {
+      items: [booking],
+    } = await account.call(endpoints.listBookings, { query: {} });
+    const device = await createDevice(account);
+    const { fetch } = device;
+
+    function buildCopy(index) {
+      const [start, end] = [booking.start, booking.end].map(
+        (instant) => new Date(Date.parse(instant) + index * HOUR_MS),
+      );
+      return {
+        ...booking,
+        id: `copy${index}`,
+        start,
+        end,
+        participants: [{ ...booking.participants[0], name: `Client ${index}` }],
+      };
+    }
+
+    device.fetch = async (url, init) => {
+      if (!url.includes('/bookings?')) return fetch(url, init);
+      const items = Array.from({ length: bookingCount }, (_, index) => buildCopy(index));
+      return { status: 200, text: async () => JSON.stringify({ items, nextCursor: null }) };
+    };
+    await renderApp({ device });
+    await screen.findByLabelText(/^Client 0, /);
+  }
+
+  test('of 500 loaded bookings, only those near the viewport are mounted', async () => {
+    await renderLongAgenda(500);
+
+    expect(listRowLabels().length).toBeLessThan(40);
+  });
+
+  test('Select all stops at 200 bookings and says so', async () => {
+    await renderLongAgenda(201);
+    fireEvent(screen.getByLabelText(/^Client 0, /), 'longPress');
+
+    fireEvent.press(await screen.findByText('Select all'));
+
+    expect(screen.getByText('200 selected')).toBeOnTheScreen();
+    expect(screen.getByText('You can change up to 200 bookings at a time.')).toBeOnTheScreen();
   });
 });

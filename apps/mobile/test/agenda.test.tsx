@@ -14,6 +14,7 @@ import {
   closeAppAfterCaching,
   createBooking,
   createMeetingType,
+  openTab,
   pressButton,
   renderApp,
   server,
@@ -62,6 +63,33 @@ test('a booking opens after a cold start without a network', async () => {
   await pressButton(/^Mei Tanaka, 10:00/);
 
   expect(await screen.findByText('Consultation with Mei Tanaka')).toBeOnTheScreen();
+});
+
+describe('a booking made on the public page', () => {
+  test.each([
+    ['after a pull', pullToRefresh],
+    ['on a return to the tab', () => openTab('Settings').then(() => openTab('Agenda'))],
+  ])('appears %s', async (_title, refreshAgenda) => {
+    const account = await createAccountWithBooking();
+    await renderApp({ account });
+    await findRow('Mei Tanaka');
+    await createBookings(account, { '12:00': 'Olena Koval' });
+
+    await refreshAgenda();
+
+    await waitFor(() => expect(listRowNames()).toEqual(['Mei Tanaka', 'Olena Koval']));
+  });
+
+  test('becomes an admin’s next meeting after a pull', async () => {
+    const { admin } = await createTeamWithBookings();
+    await renderApp({ account: admin });
+    await screen.findByLabelText('Next meeting: Olena Koval');
+    await createBookings(admin, { '09:00': 'Tom Becker' });
+
+    pullToRefresh();
+
+    expect(await screen.findByLabelText('Next meeting: Tom Becker')).toBeOnTheScreen();
+  });
 });
 
 describe('search', () => {

@@ -1,9 +1,13 @@
 import { endpoints } from '@repo/contracts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@repo/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTeamWithBookings, selectRows } from './support/agenda';
+import { waitUntilStored } from './support/device-events';
 import {
   createBooking,
   createDevice,
   createMeetingType,
+  openTab,
   pressButton,
   renderApp,
   server,
@@ -42,6 +46,66 @@ function buildContacts(count) {
     phone: null,
   }));
 }
+
+function countListRequests(fetchSpy) {
+  return fetchSpy.mock.calls.filter(([url]) => new URL(url).pathname === '/api/v1/clients').length;
+}
+
+describe('list', () => {
+  /** Loads two pages of clients, then cancels the first client's only booking in the agenda. */
+  async function cancelBookingOfLongList() {
+    const account = await server.createAccount();
+    await createBooking(server, await createMeetingType(account), server.getNextMondayAt('10:00'), {
+      name: 'Aiko Mori',
+    });
+    await account.call(endpoints.importClients, { body: { contacts: buildContacts(300) } });
+    const device = await createDevice(account);
+    const fetchSpy = jest.spyOn(device, 'fetch');
+    await renderApp({ device });
+    await waitUntilStored(device, 'Contact 99"');
+    await selectRows('Aiko Mori');
+    await pressButton('Cancel');
+    await pressButton('Cancel 1 meeting');
+    await screen.findByText('1 cancelled');
+    return fetchSpy;
+  }
+
+  test('a booking change does not download a hidden list of several pages again', async () => {
+    const fetchSpy = await cancelBookingOfLongList();
+
+    expect(countListRequests(fetchSpy)).toBe(2);
+  });
+
+  test('a list of several pages reflects a booking change once it is shown', async () => {
+    await cancelBookingOfLongList();
+
+    await openTab('Clients');
+
+    expect(await screen.findByLabelText('Aiko Mori, No meetings yet')).toBeOnTheScreen();
+  });
+
+  test('a client who booked on the public page appears on a return to the tab', async () => {
+    const account = await server.createAccount();
+    await renderApp({ account, path: '/clients' });
+    await screen.findByText('No clients yet');
+    await openTab('Settings');
+    await createBooking(server, await createMeetingType(account), server.getNextMondayAt('10:00'));
+
+    await openTab('Clients');
+
+    expect(await screen.findByLabelText(/^Mei Tanaka, Next: /)).toBeOnTheScreen();
+  });
+
+  test('in an organization, only a personal client has the Personal badge', async () => {
+    const { account } = await createAccountWithClient();
+    await account.call(endpoints.createOrganization, { body: { name: 'Harbor Studio' } });
+    await account.call(endpoints.createClient, { body: { name: 'Mei Tanaka', scope: 'organization' } });
+
+    await renderApp({ account, path: '/clients' });
+
+    expect(await screen.findAllByText('Personal')).toHaveLength(1);
+  });
+});
 
 describe('editor', () => {
   test('a local number is stored as E.164 for the chosen country', async () => {
@@ -85,7 +149,7 @@ describe('editor', () => {
     await pressButton('Save');
 
     expect(await screen.findByLabelText('Mei Sato, No meetings yet', { includeHiddenElements: true })).toBeTruthy();
-    expect(fetchSpy.mock.calls.filter(([url]) => new URL(url).pathname === '/api/v1/clients')).toHaveLength(1);
+    expect(countListRequests(fetchSpy)).toBe(1);
   });
 
   test('deleting a client warns about their upcoming bookings and returns to the list', async () => {
@@ -138,6 +202,29 @@ describe('detail', () => {
 
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
     expect(await screen.findByText('No clients yet', { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  test('an admin sees which teammate a client belongs to', async () => {
+    const { admin, member } = await createTeamWithBookings();
+    const [{ id }] = await listStoredClients(member);
+
+    await renderApp({ account: admin, path: `/clients/${id}` });
+
+    expect(await screen.findByText('Rina Shah’s client')).toBeOnTheScreen();
+  });
+
+  test('the history loads its next page on request', async () => {
+    const account = await server.createAccount();
+    const meetingType = await createMeetingType(account, { durationMin: 5 });
+    const firstStart = Date.parse(server.getNextMondayAt('09:00'));
+    for (let index = 0; index < 51; index += 1)
+      await createBooking(server, meetingType, new Date(firstStart + index * 5 * MINUTE_MS).toISOString());
+    const [{ id }] = await listStoredClients(account);
+    await renderApp({ account, path: `/clients/${id}` });
+
+    fireEvent.press(await screen.findByText('Show earlier bookings'));
+
+    expect(await screen.findByText('51')).toBeOnTheScreen();
   });
 
   test('the history lists the client’s bookings', async () => {

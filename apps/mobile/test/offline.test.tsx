@@ -1,6 +1,6 @@
 import { endpoints } from '@repo/contracts';
 import { screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { pullToRefresh } from './support/agenda';
 import {
   closeAppAfterCaching,
   createDevice,
@@ -60,13 +60,27 @@ test('a client’s messenger buttons work offline', async () => {
   expect(device.state.openedUrls).toEqual(['whatsapp://send?phone=12025550123']);
 });
 
+test('the notes of a client who was opened before are readable offline', async () => {
+  const account = await server.createAccount();
+  await account.call(endpoints.createClient, { body: { name: 'Mei Tanaka', notes: 'Prefers mornings.' } });
+  const device = await renderApp({ account, path: '/clients' });
+  await pressButton(/^Mei Tanaka/);
+  await closeAppAfterCaching(device, 'Prefers mornings.');
+  device.setOnline(false);
+  await renderApp({ device, path: '/clients' });
+
+  await pressButton(/^Mei Tanaka/);
+
+  expect(await screen.findByText('Prefers mornings.')).toBeOnTheScreen();
+});
+
 test('a 503 keeps the cached clients and offers a retry', async () => {
   const device = await createDevice(await createAccountWithClient());
   await renderApp({ device, path: '/clients' });
   await screen.findByText('Mei Tanaka');
   jest.spyOn(device, 'fetch').mockResolvedValue({ status: 503, text: async () => 'Service Unavailable' });
 
-  screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+  pullToRefresh();
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByText('Mei Tanaka')).toBeOnTheScreen();

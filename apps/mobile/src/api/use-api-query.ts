@@ -2,6 +2,7 @@ import type { Endpoint, EndpointRequest, EndpointResponse } from '@repo/contract
 import {
   useInfiniteQuery,
   useQuery,
+  type QueryState,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -25,7 +26,7 @@ export function buildQueryKey<Definition extends Endpoint>(
   return [resource, endpoint.path, request];
 }
 
-function buildPersistenceOptions(isPersisted = false): Pick<UseQueryOptions, 'meta' | 'gcTime'> {
+export function buildPersistenceOptions(isPersisted = false): Pick<UseQueryOptions, 'meta' | 'gcTime'> {
   return isPersisted ? { meta: { isPersisted }, gcTime: Infinity } : {};
 }
 
@@ -59,6 +60,8 @@ interface PagedQueryOptions<Item> extends PersistenceOptions {
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   /** Further pages load in the background until this many items are cached. */
   prefetchItemCount?: number;
+  staleTime?: (query: { state: QueryState<unknown> }) => number;
+  enabled?: (query: { state: QueryState<unknown> }) => boolean;
 }
 
 function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
@@ -71,6 +74,7 @@ export function usePagedQuery<Item>({
   fetchPage,
   isPersisted,
   prefetchItemCount = 0,
+  ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const query = useInfiniteQuery({
     queryKey,
@@ -79,6 +83,7 @@ export function usePagedQuery<Item>({
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: flattenPages<Item>,
     ...buildPersistenceOptions(isPersisted),
+    ...options,
   });
 
   const { fetchNextPage, hasNextPage, fetchStatus, isError } = query;

@@ -3,11 +3,15 @@ import { countTakenSeats, isAdminRole, LIMITS, type Booking, type User } from '@
 export type BookingAction =
   'edit' | 'reschedule' | 'cancel' | 'addParticipant' | 'removeParticipant' | 'reassign' | 'delete';
 
-/** Lists what `viewer` may do with `booking` at `now`. It reads `end`, because a cached `status` can be out of date. */
+/** Also reads `end`, because a cached `status` can be out of date. */
+export function hasEnded({ status, end }: Booking, now: number): boolean {
+  return status === 'completed' || Date.parse(end) <= now;
+}
+
+/** Lists what `viewer` may do with `booking` at `now`. */
 export function listAllowedActions(booking: Booking, viewer: User, now: number): BookingAction[] {
   const isCancelled = booking.status === 'cancelled';
-  const hasEnded = booking.status === 'completed' || Date.parse(booking.end) <= now;
-  if (hasEnded) return isCancelled ? ['delete'] : ['edit', 'delete'];
+  if (hasEnded(booking, now)) return isCancelled ? ['delete'] : ['edit', 'delete'];
   if (isCancelled) return [];
 
   const actions: BookingAction[] = ['edit', 'reschedule', 'cancel'];

@@ -1,5 +1,13 @@
 import { countTakenSeats, type Booking } from '@repo/contracts';
-import { addDays, formatCount, getTimeZoneCity, getUtcOffsetMin, type TimeFormatter } from '@repo/time';
+import {
+  addDays,
+  formatCount,
+  formatDuration,
+  getTimeZoneCity,
+  getUtcOffsetMin,
+  MINUTE_MS,
+  type TimeFormatter,
+} from '@repo/time';
 import type { Tone } from '../../ui/badge';
 
 export const STATUS_BADGES: Record<Booking['status'], { label: string; tone: Tone }> = {
@@ -9,13 +17,19 @@ export const STATUS_BADGES: Record<Booking['status'], { label: string; tone: Ton
   completed: { label: 'Completed', tone: 'neutral' },
 };
 
+export function formatBookingDuration({ start, end }: Booking): string {
+  return formatDuration((Date.parse(end) - Date.parse(start)) / MINUTE_MS);
+}
+
+/** "6 of 10 seats" */
+export function formatTakenSeats({ participants, maxParticipants }: Booking): string {
+  return `${countTakenSeats(participants)} of ${maxParticipants} seats`;
+}
+
 /** The two lines of a booking in a list: the person for a one-on-one, the title for several people. */
-export function describeBooking({ kind, title, participants, maxParticipants }: Booking): {
-  primary: string;
-  secondary: string;
-} {
-  if (kind === 'group')
-    return { primary: title, secondary: `${countTakenSeats(participants)} of ${maxParticipants} seats` };
+export function describeBooking(booking: Booking): { primary: string; secondary: string } {
+  const { kind, title, participants } = booking;
+  if (kind === 'group') return { primary: title, secondary: formatTakenSeats(booking) };
   const [first] = participants;
   if (!first || kind === 'poll')
     return { primary: title, secondary: formatCount(participants.length, 'person', 'people') };

@@ -6,7 +6,7 @@ import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
 import { buildQueryKey } from '../../api/use-api-query';
 
 /** A client carries the start of their next and last booking. */
-const AFFECTED_RESOURCES: Resource[] = ['bookings', 'slots', 'clients'];
+export const AFFECTED_RESOURCES: Resource[] = ['bookings', 'slots', 'clients'];
 
 function cacheBooking(queryClient: QueryClient, booking: Booking): void {
   queryClient.setQueryData(buildQueryKey('bookings', endpoints.getBooking, { params: { id: booking.id } }), booking);

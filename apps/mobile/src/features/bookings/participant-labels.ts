@@ -14,9 +14,13 @@ export function formatPeople(names: string[]): string {
   return names.length > 2 ? formatCount(names.length, 'person', 'people') : names.map(getFirstName).join(' and ');
 }
 
+export function isEmailRecipient({ email, status }: Pick<Participant, 'email' | 'status'>): boolean {
+  return Boolean(email) && status !== 'declined';
+}
+
 /** Says which of `participants` the server emails about a change. */
 export function describeEmailRecipients(participants: Pick<Participant, 'name' | 'email' | 'status'>[]): string {
-  const recipients = participants.filter(({ email, status }) => email && status !== 'declined');
+  const recipients = participants.filter(isEmailRecipient);
   if (recipients.length === 0) return 'No email goes out, so let them know yourself';
   return `${formatPeople(recipients.map(({ name }) => name))} will get an email`;
 }

@@ -1,11 +1,14 @@
 import { endpoints, type Booking, type BookingFilter } from '@repo/contracts';
+import { SECOND_MS } from '@repo/time';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/api-context';
 import { useApiQuery, usePagedQuery, type ApiQuery, type Page, type PagedQuery } from '../../api/use-api-query';
+import { useRefetchOnScreenFocus } from '../../api/use-refetch-on-screen-focus';
 
 const OFFLINE_BOOKING_COUNT = 500;
 /** The server's pages hold 50 bookings, so this covers `OFFLINE_BOOKING_COUNT`. */
 const KEPT_PAGE_COUNT = 10;
+const REFETCH_DELAY_PER_PAGE_MS = 5 * SECOND_MS;
 const LIST_KEY = ['bookings', 'list'] as const;
 
 type BookingPages = InfiniteData<Page<Booking>>;
@@ -31,9 +34,26 @@ export function useBookingsQuery(
   });
 }
 
+/** An invitee's booking may send this phone no push: notifications can be off, or the host is a teammate. */
+export function useRefetchBookingsOnFocus(): void {
+  useRefetchOnScreenFocus(LIST_KEY, REFETCH_DELAY_PER_PAGE_MS);
+}
+
+/** For a pull at the top of the agenda. It includes the next meeting's list, and omits the pages far below. */
+export function refetchBookingLists(queryClient: QueryClient): Promise<void> {
+  truncateBookingLists(queryClient);
+  return queryClient.refetchQueries({ queryKey: LIST_KEY, type: 'active' });
+}
+
 /** Keeps the offline cache from growing by one set of lists for each host that was ever chosen. */
-export function removeHostLists(queryClient: QueryClient, hostId: string): void {
-  queryClient.removeQueries({ queryKey: [...LIST_KEY, { hostId }] });
+export function removeOtherHostLists(queryClient: QueryClient, keptHostIds: (string | undefined)[]): void {
+  queryClient.removeQueries({
+    queryKey: LIST_KEY,
+    predicate({ queryKey }) {
+      const { hostId } = queryKey.at(-1) as BookingsQueryOptions;
+      return hostId !== undefined && !keptHostIds.includes(hostId);
+    },
+  });
 }
 
 /** A refetch requests every loaded page again, so this drops the pages after `KEPT_PAGE_COUNT`. */

@@ -1,13 +1,13 @@
 import type { ClientSummary } from '@repo/contracts';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Avatar } from '../../ui/avatar';
+import { Badge } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { ListRow } from '../../ui/list-row';
+import { useCurrentUser } from '../auth/current-user';
 import { groupClientsByInitial, searchClients } from './client-search';
-
-export const CLIENT_SEARCH_PLACEHOLDER = 'Name, email or phone';
 
 interface ClientListProps {
   clients: ClientSummary[];
@@ -29,16 +29,15 @@ export function ClientList({
   emptyState,
   ...listProps
 }: ClientListProps): ReactNode {
-  const deferredSearch = useDeferredValue(search);
-  const groups = useMemo(
-    () => groupClientsByInitial(searchClients(clients, deferredSearch)),
-    [clients, deferredSearch],
-  );
+  const { organization } = useCurrentUser();
+  const groups = useMemo(() => groupClientsByInitial(searchClients(clients, search)), [clients, search]);
   const noMatchState = listProps.isLoadingMore ? undefined : (
     <EmptyState icon={SearchX} title="No matching clients" message="Try part of a name, an email or a phone number." />
   );
   return (
     <GroupedList
+      // New results start at the top.
+      key={search}
       groups={groups}
       getItemKey={({ id }) => id}
       emptyState={clients.length === 0 ? emptyState : noMatchState}
@@ -48,6 +47,7 @@ export function ClientList({
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={getSubtitle(client)}
+          trailing={organization && client.scope === 'personal' ? <Badge label="Personal" /> : undefined}
           onPress={() => onSelect(client)}
         />
       )}

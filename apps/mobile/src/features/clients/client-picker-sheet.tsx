@@ -5,11 +5,11 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Sheet } from '../../ui/sheet';
-import { SearchField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
-import { CLIENT_SEARCH_PLACEHOLDER, ClientList } from './client-list';
+import { ClientList } from './client-list';
+import { ClientSearchField } from './client-search-field';
+import { useClientsQuery } from './list-query';
 import { formatPhoneNumber } from './phone-numbers';
-import { useClientsQuery } from './queries';
 
 interface ClientPickerProps {
   onSelect: (client: ClientSummary) => void;
@@ -21,14 +21,13 @@ function getContactDetail({ email, phoneE164 }: ClientSummary): string | undefin
   return email ?? (phoneE164 ? formatPhoneNumber(phoneE164) : undefined);
 }
 
-/** The searchable list alone, for a full-height sheet that swaps its content. */
-export function ClientPicker({ onSelect, isEligible }: ClientPickerProps): ReactNode {
-  const query = useClientsQuery();
+function ClientPicker({ onSelect, isEligible }: ClientPickerProps): ReactNode {
+  const query = useClientsQuery({ isVisible: true });
   const [search, setSearch] = useState('');
   return (
     <>
       <Column style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs }}>
-        <SearchField placeholder={CLIENT_SEARCH_PLACEHOLDER} value={search} onChangeText={setSearch} />
+        <ClientSearchField initialSearch={search} onSearch={setSearch} />
       </Column>
       <QueryView query={query}>
         {(clients) => (

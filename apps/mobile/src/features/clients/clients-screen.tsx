@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Contact from 'lucide-react-native/icons/contact';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -7,13 +8,13 @@ import { EmptyState } from '../../ui/empty-state';
 import { QueryView } from '../../ui/query-view';
 import { ListSkeleton } from '../../ui/skeleton';
 import { TabScreen } from '../../ui/tab-screen';
-import { SearchField } from '../../ui/text-field';
 import { useNow } from '../../ui/use-now';
 import { useViewerTimeFormatter } from '../auth/current-user';
 import { describeClientActivity } from './client-labels';
-import { CLIENT_SEARCH_PLACEHOLDER, ClientList } from './client-list';
+import { ClientList } from './client-list';
+import { ClientSearchField } from './client-search-field';
+import { useClientsQuery, useRefetchClientsOnFocus } from './list-query';
 import { openClient, openContactImport, openNewClient } from './navigation';
-import { useClientsQuery } from './queries';
 
 function NoClientsState(): ReactNode {
   return (
@@ -29,7 +30,8 @@ function NoClientsState(): ReactNode {
 }
 
 export function ClientsScreen(): ReactNode {
-  const query = useClientsQuery();
+  const query = useClientsQuery({ isVisible: useIsFocused() });
+  useRefetchClientsOnFocus();
   const formatter = useViewerTimeFormatter();
   const now = useNow();
   const [search, setSearch] = useState('');
@@ -43,11 +45,7 @@ export function ClientsScreen(): ReactNode {
           <IconButton icon={Plus} label="Add client" onPress={openNewClient} />
         </>
       }
-      controls={
-        query.data?.length !== 0 && (
-          <SearchField placeholder={CLIENT_SEARCH_PLACEHOLDER} value={search} onChangeText={setSearch} />
-        )
-      }
+      controls={query.data?.length !== 0 && <ClientSearchField initialSearch={search} onSearch={setSearch} />}
     >
       <QueryView query={query} skeleton={<ListSkeleton leading="avatar" />}>
         {(clients) => (

@@ -1,4 +1,5 @@
 import { matchesSearch, normalizeSearchText, type Booking, type BookingFilter, type Host } from '@repo/contracts';
+import { hasEnded } from '../allowed-actions';
 
 export interface AgendaCriteria {
   filter: BookingFilter;
@@ -9,10 +10,6 @@ export interface AgendaCriteria {
 
 export function isHostedBy({ hosts }: Booking, hostId: string): boolean {
   return hosts.some(({ id }) => id === hostId);
-}
-
-export function hasEnded({ end }: Booking, now: number): boolean {
-  return Date.parse(end) <= now;
 }
 
 function buildSearchText({ title, meetingTypeName, participants }: Booking): string {

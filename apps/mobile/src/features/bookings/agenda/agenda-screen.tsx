@@ -1,5 +1,6 @@
 import type { BookingFilter } from '@repo/contracts';
 import { useCallback, useState, type ReactNode } from 'react';
+import { useApi } from '../../../api/api-context';
 import { OfflineBanner } from '../../../ui/banner';
 import { QueryView } from '../../../ui/query-view';
 import { SegmentedControl, type Option } from '../../../ui/segmented-control';
@@ -9,6 +10,7 @@ import { StaleFeedBanner } from '../../calendar-feeds/stale-feed-banner';
 import { BulkActions } from '../bulk/bulk-actions';
 import { SelectionHeader } from '../bulk/selection-header';
 import { useSelectionMode } from '../bulk/use-selection';
+import { refetchBookingLists } from '../queries';
 import { AgendaHeaderActions } from './agenda-header-actions';
 import { AgendaList } from './agenda-list';
 import { HostFilterBanner } from './host-filter-controls';
@@ -24,6 +26,7 @@ const FILTER_OPTIONS: Option<BookingFilter>[] = [
 ];
 
 export function AgendaScreen(): ReactNode {
+  const { queryClient } = useApi();
   const [filter, setFilter] = useState<BookingFilter>('upcoming');
   // Null while the search field is closed.
   const [search, setSearch] = useState<string | null>(null);
@@ -33,7 +36,7 @@ export function AgendaScreen(): ReactNode {
 
   const criteria = { filter, hostId: hostFilter.hostId, search: search ?? '' };
   const listKey = JSON.stringify(criteria);
-  const { query, bookings, savedAt, refetchFirstPages } = useAgendaQuery(criteria, isSelecting);
+  const { query, bookings, savedAt } = useAgendaQuery(criteria, isSelecting);
   const { visibleBookings, keepCancelledBookings, clearCancelledBookings } = useVisibleBookings(
     listKey,
     filter,
@@ -42,7 +45,7 @@ export function AgendaScreen(): ReactNode {
 
   function refreshList(): Promise<unknown> {
     clearCancelledBookings();
-    return refetchFirstPages();
+    return refetchBookingLists(queryClient);
   }
 
   const filterControls = (

@@ -8,10 +8,11 @@ import { Text } from '../../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useCurrentUser, useViewerTimeFormatter } from '../../auth/current-user';
+import { hasEnded } from '../allowed-actions';
 import { describeBooking, describeDate } from '../booking-labels';
 import { LocationAction } from '../location-action';
 import { useBookingsQuery } from '../queries';
-import { hasEnded, isHostedBy } from './agenda-bookings';
+import { isHostedBy } from './agenda-bookings';
 
 const COUNTDOWN_MIN = 180;
 

@@ -3,7 +3,7 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useApi } from '../../../api/api-context';
 import { useIsOnline } from '../../../api/online';
 import type { PagedQuery } from '../../../api/use-api-query';
-import { truncateBookingLists, useBookingsQuery } from '../queries';
+import { truncateBookingLists, useBookingsQuery, useRefetchBookingsOnFocus } from '../queries';
 import { filterCachedBookings, type AgendaCriteria } from './agenda-bookings';
 import { useKeyedState } from './use-keyed-state';
 
@@ -12,8 +12,6 @@ export interface AgendaQuery {
   /** The data of `query`, or else matches from the offline cache, or else the results of the previous search. */
   bookings: Booking[] | undefined;
   savedAt: number;
-  /** For a pull at the top of the list: it does not request the pages far below again. */
-  refetchFirstPages: () => Promise<unknown>;
 }
 
 /** While `isSelecting`, it loads as many bookings as "Select all" can take. */
@@ -32,6 +30,8 @@ export function useAgendaQuery({ filter, hostId, search }: AgendaCriteria, isSel
     prefetchItemCount: isSelecting ? LIMITS.bulkBookingCount : 0,
   });
 
+  useRefetchBookingsOnFocus();
+
   const { data: cachedBookings, dataUpdatedAt: savedAt } = hostQuery.data ? hostQuery : allHostsQuery;
   const offlineMatches = useMemo(
     () => (isOnline || !cachedBookings ? undefined : filterCachedBookings(cachedBookings, { hostId, search })),
@@ -44,10 +44,5 @@ export function useAgendaQuery({ filter, hostId, search }: AgendaCriteria, isSel
   // The same search loads again only after its cache was cleared, for example on a demotion.
   const keepsPreviousBookings = query.isLoading && search !== previous.search && Boolean(previous.bookings?.length);
 
-  function refetchFirstPages(): Promise<unknown> {
-    truncateBookingLists(queryClient);
-    return query.refetch();
-  }
-
-  return { query, bookings: keepsPreviousBookings ? previous.bookings : bookings, savedAt, refetchFirstPages };
+  return { query, bookings: keepsPreviousBookings ? previous.bookings : bookings, savedAt };
 }

@@ -1,12 +1,11 @@
 import { isAdminRole, type Member } from '@repo/contracts';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useApi } from '../../../api/api-context';
+import { usePersistedValue } from '../../../api/use-persisted-value';
 import { useCurrentUser } from '../../auth/current-user';
 import { useOrganizationQuery } from '../../organizations/queries';
-import { removeHostLists } from '../queries';
+import { removeOtherHostLists } from '../queries';
 
-/** The choice lives in the offline cache, which belongs to one account and is restored before the first render. */
 const HOST_FILTER_KEY = ['agendaHostFilter'];
 
 interface SavedHostFilter {
@@ -26,28 +25,22 @@ export function useHostFilter(): HostFilter {
   const { queryClient } = useApi();
   const user = useCurrentUser();
   const members = useOrganizationQuery().data?.members;
-  const savedHostId = useQuery<SavedHostFilter>({
-    queryKey: HOST_FILTER_KEY,
-    queryFn: skipToken,
-    meta: { isPersisted: true },
-    gcTime: Infinity,
-  }).data?.hostId;
+  const savedHostId = usePersistedValue<SavedHostFilter>(HOST_FILTER_KEY)?.hostId;
 
   const setHostId = useCallback(
-    (hostId: string | undefined) => {
-      if (hostId === savedHostId) return;
-      queryClient.setQueryData<SavedHostFilter>(HOST_FILTER_KEY, { hostId });
-      // The next meeting card still uses the viewer's own list.
-      if (savedHostId && savedHostId !== user.id) removeHostLists(queryClient, savedHostId);
-    },
-    [queryClient, savedHostId, user.id],
+    (hostId: string | undefined) => void queryClient.setQueryData<SavedHostFilter>(HOST_FILTER_KEY, { hostId }),
+    [queryClient],
   );
 
   const isAvailable = isAdminRole(user.organization?.role);
   const hasHostLeft = members?.every(({ id }) => id !== savedHostId) ?? false;
   const hostId = isAvailable && !hasHostLeft ? savedHostId : undefined;
   // Forgets a saved choice that no longer applies.
-  useEffect(() => setHostId(hostId), [hostId, setHostId]);
+  useEffect(() => {
+    if (hostId !== savedHostId) setHostId(hostId);
+  }, [hostId, savedHostId, setHostId]);
+  // The next meeting card uses the viewer's own list.
+  useEffect(() => removeOtherHostLists(queryClient, [hostId, user.id]), [queryClient, hostId, user.id]);
 
   return { isAvailable, hostId, members: members ?? [], setHostId };
 }

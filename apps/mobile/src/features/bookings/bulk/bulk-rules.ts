@@ -1,6 +1,7 @@
 import type { Booking, Participant, User } from '@repo/contracts';
 import { formatCount } from '@repo/time';
 import { listAllowedActions, type BookingAction } from '../allowed-actions';
+import { isEmailRecipient } from '../participant-labels';
 
 export type BulkAction = Extract<BookingAction, 'reschedule' | 'cancel' | 'delete'>;
 
@@ -21,11 +22,9 @@ export function describeSkipped(action: BulkAction, skippedCount: number): strin
   return `Skipping ${formatCount(skippedCount, 'booking that is', 'bookings that are')} ${reason}.`;
 }
 
-/** Lists each address once. A participant who declined gets no email. */
+/** Lists each address once. */
 export function listRecipients(bookings: Booking[]): Participant[] {
-  const recipients = bookings
-    .flatMap(({ participants }) => participants)
-    .filter(({ email, status }) => email !== null && status !== 'declined');
+  const recipients = bookings.flatMap(({ participants }) => participants).filter(isEmailRecipient);
   return [...new Map(recipients.map((recipient) => [recipient.email, recipient])).values()];
 }
 

@@ -2,6 +2,7 @@ import { endpoints, type Booking, type BookingOffset, type BulkResult } from '@r
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../../../api/api-context';
 import { useApiMutation, type ApiMutation } from '../../../api/use-api-mutation';
+import { AFFECTED_RESOURCES } from '../mutations';
 
 type BulkEndpoint = (typeof endpoints)['cancelBookings' | 'rescheduleBookings' | 'deleteBookings'];
 
@@ -13,7 +14,7 @@ export function useBulkMutation<Definition extends BulkEndpoint>(
   endpoint: Definition,
   onSuccess: (result: BulkResult) => void,
 ): ApiMutation<Definition> {
-  return useApiMutation(endpoint, { invalidates: ['bookings', 'slots', 'clients'], onSuccess });
+  return useApiMutation(endpoint, { invalidates: AFFECTED_RESOURCES, onSuccess });
 }
 
 /** A dry run of the move. It is never reused, since any other booking can change its result. */

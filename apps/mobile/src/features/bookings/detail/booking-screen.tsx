@@ -1,5 +1,4 @@
 import type { Booking } from '@repo/contracts';
-import { formatDuration, MINUTE_MS } from '@repo/time';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/request-error';
 import { Badge } from '../../../ui/badge';
@@ -14,7 +13,7 @@ import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
 import { useMeetingTypesQuery } from '../../meeting-types/queries';
 import { listAllowedActions, type BookingAction } from '../allowed-actions';
-import { formatBookingHeading, STATUS_BADGES } from '../booking-labels';
+import { formatBookingDuration, formatBookingHeading, STATUS_BADGES } from '../booking-labels';
 import { useBookingQuery } from '../queries';
 import { ActionTiles, openBookingModal } from './action-tiles';
 import { DeleteButton } from './delete-button';
@@ -29,7 +28,7 @@ function BookingHeading({ booking }: { booking: Booking }): ReactNode {
     <Column gap="sm">
       <Row gap="sm" isWrapping>
         <Badge {...STATUS_BADGES[booking.status]} />
-        <Badge label={formatDuration((Date.parse(booking.end) - Date.parse(booking.start)) / MINUTE_MS)} />
+        <Badge label={formatBookingDuration(booking)} />
         {booking.title !== booking.meetingTypeName && (
           <Text size="small" color="textMuted">
             {booking.meetingTypeName}

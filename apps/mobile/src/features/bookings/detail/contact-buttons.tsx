@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../../ui/button';
 import { showToast } from '../../../ui/toast';
-import { useOpenContactUrl } from '../../clients/detail/use-open-contact-url';
+import { useOpenContactUrl } from '../../clients/use-open-contact-url';
 import { openClientEditor } from '../../clients/navigation';
 import { MESSENGER_NAMES, MESSENGERS, useOpenMessenger } from '../../clients/use-open-messenger';
 import { getFirstName } from '../participant-labels';

@@ -1,5 +1,5 @@
 import type { Booking } from '@repo/contracts';
-import { formatDuration, getLocalDate, MINUTE_MS } from '@repo/time';
+import { getLocalDate } from '@repo/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ColorBar } from '../../../ui/avatar';
@@ -8,6 +8,8 @@ import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { useViewerTimeFormatter } from '../../auth/current-user';
+import { hasEnded } from '../../bookings/allowed-actions';
+import { formatBookingDuration } from '../../bookings/booking-labels';
 
 interface BookingHistoryRowProps {
   booking: Booking;
@@ -19,7 +21,7 @@ function findBadge({ booking, clientId, now }: BookingHistoryRowProps): { label:
   if (booking.status === 'cancelled') return { label: 'Cancelled', tone: 'neutral' };
   const participant = booking.participants.find((candidate) => candidate.clientId === clientId);
   if (participant?.status === 'declined') return { label: 'Declined', tone: 'neutral' };
-  return Date.parse(booking.end) > now ? { label: 'Upcoming', tone: 'accent' } : undefined;
+  return hasEnded(booking, now) ? undefined : { label: 'Upcoming', tone: 'accent' };
 }
 
 export function BookingHistoryRow(props: BookingHistoryRowProps): ReactNode {
@@ -27,7 +29,7 @@ export function BookingHistoryRow(props: BookingHistoryRowProps): ReactNode {
   const { formatDay, formatTime, formatDateTime, timeZone } = useViewerTimeFormatter();
   const start = Date.parse(booking.start);
   const year = getLocalDate(start, timeZone).slice(0, 4);
-  const duration = formatDuration((Date.parse(booking.end) - start) / MINUTE_MS);
+  const duration = formatBookingDuration(booking);
   const badge = findBadge(props);
   return (
     <ListRow

@@ -29,7 +29,8 @@ export function BookingHistorySection({
 }): ReactNode {
   const isOnline = useIsOnline();
   const now = useNow();
-  if (!query.data && !isOnline) return <MessageSection message="Bookings and notes will load when you’re connected." />;
+  if (!query.data && !isOnline)
+    return <MessageSection message="Bookings and the latest notes will load when you’re connected." />;
   if (query.data?.length === 0) return <MessageSection message="No meetings yet. Tap Book to set up the first one." />;
   return (
     <QueryView isInline query={query} skeleton={<ListSkeleton leading="time" rowCounts={[2]} />}>

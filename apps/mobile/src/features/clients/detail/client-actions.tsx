@@ -9,7 +9,7 @@ import { Row } from '../../../ui/layout';
 import { showToast } from '../../../ui/toast';
 import { openClientEditor } from '../navigation';
 import { MESSENGER_NAMES, MESSENGERS, useOpenMessenger } from '../use-open-messenger';
-import { useOpenContactUrl } from './use-open-contact-url';
+import { useOpenContactUrl } from '../use-open-contact-url';
 
 export function ClientActions({ client: { id, email, phoneE164 } }: { client: ClientSummary }): ReactNode {
   const openMessenger = useOpenMessenger();

@@ -14,8 +14,11 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
+import { useOrganizationQuery } from '../../organizations/queries';
+import { useClientsQuery } from '../list-query';
 import { openClientEditor } from '../navigation';
-import { useClientBookingsQuery, useClientQuery, useClientsQuery } from '../queries';
+import { useOfflineNotes } from '../offline-notes';
+import { useClientBookingsQuery, useClientQuery } from '../queries';
 import { BookingHistorySection } from './booking-history-section';
 import { ClientActions } from './client-actions';
 import { ContactCard } from './contact-card';
@@ -30,8 +33,9 @@ function LocalTime({ timeZone }: { timeZone: string }): ReactNode {
   );
 }
 
-function ClientHeader({ client }: { client: ClientSummary }): ReactNode {
-  const { organization } = useCurrentUser();
+function ClientHeader({ client, ownerId }: { client: ClientSummary; ownerId?: string }): ReactNode {
+  const { id: viewerId, organization } = useCurrentUser();
+  const teammate = useOrganizationQuery().data?.members.find(({ id }) => id === ownerId && id !== viewerId);
   return (
     <Column gap="xs" style={{ alignItems: 'center', paddingBottom: SPACING.xs }}>
       <Avatar name={client.name} size={76} />
@@ -40,6 +44,7 @@ function ClientHeader({ client }: { client: ClientSummary }): ReactNode {
       </Text>
       {client.timeZone && <LocalTime timeZone={client.timeZone} />}
       {organization && client.scope === 'personal' && <Badge label="Personal" />}
+      {teammate && <Text size="small" color="textMuted" isCentered>{`${teammate.displayName}’s client`}</Text>}
     </Column>
   );
 }
@@ -50,6 +55,7 @@ export function ClientScreen({ clientId }: { clientId: string }): ReactNode {
   const listQuery = useClientsQuery();
   const bookingsQuery = useClientBookingsQuery(clientId);
   const knownClient: ClientSummary | undefined = clientQuery.data ?? listQuery.data?.find(({ id }) => id === clientId);
+  const offlineNotes = useOfflineNotes().find(({ id }) => id === clientId)?.notes;
   const canEdit = knownClient !== undefined && !hasErrorCode(clientQuery.error, 'not_found');
   return (
     <StackScreen
@@ -59,9 +65,9 @@ export function ClientScreen({ clientId }: { clientId: string }): ReactNode {
       <QueryView query={{ ...clientQuery, data: knownClient }}>
         {(client) => (
           <ScrollContent onRefresh={() => Promise.all([clientQuery.refetch(), bookingsQuery.refetch()])}>
-            <ClientHeader client={client} />
+            <ClientHeader client={client} ownerId={clientQuery.data?.ownerId} />
             <ClientActions client={client} />
-            <ContactCard client={client} notes={clientQuery.data?.notes} />
+            <ContactCard client={client} notes={clientQuery.data?.notes ?? offlineNotes} />
             <BookingHistorySection clientId={clientId} query={bookingsQuery} />
           </ScrollContent>
         )}

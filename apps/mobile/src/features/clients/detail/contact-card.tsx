@@ -10,7 +10,7 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { openClientEditor } from '../navigation';
 import { formatPhoneNumber } from '../phone-numbers';
-import { useOpenContactUrl } from './use-open-contact-url';
+import { useOpenContactUrl } from '../use-open-contact-url';
 
 function DetailRow({ label, value, children }: PropsWithChildren<{ label: string; value: string }>): ReactNode {
   return (

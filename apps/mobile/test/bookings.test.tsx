@@ -1,7 +1,47 @@
 import { endpoints } from '@repo/contracts';
 import { screen } from '@testing-library/react-native';
-import { createBookedAccount, getBooking, setBookingState } from './support/bookings';
+import { createBookedAccount, getBooking, selectNextMonday, setBookingState } from './support/bookings';
 import { createBooking, createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
+
+describe('new booking', () => {
+  test('a caller without an email address is booked and appears in the agenda', async () => {
+    const account = await server.createAccount();
+    await createMeetingType(account);
+    await renderApp({ account, path: '/bookings/new' });
+    await typeText('Name', 'Tom Becker');
+    await typeText('Phone', '020 7946 0958');
+    await selectNextMonday();
+    await pressButton('11:00', 'radio');
+
+    await pressButton(/^Book .*11:00$/);
+
+    expect(await screen.findByRole('button', { name: /^Tom Becker, 11:00/ })).toBeOnTheScreen();
+    const { items } = await account.call(endpoints.listBookings, { query: {} });
+    expect(items).toMatchObject([{ participants: [{ email: null, phoneE164: '+442079460958' }] }]);
+  });
+
+  test('a given client takes one of the seats that a group has left', async () => {
+    const account = await server.createAccount();
+    const meetingType = await createMeetingType(account, { kind: 'group', maxParticipants: 3 });
+    const { id } = await createBooking(server, meetingType, server.getNextMondayAt('10:00'));
+    const client = await account.call(endpoints.createClient, { body: { name: 'Tom Becker' } });
+    await renderApp({ account, path: `/bookings/new?clientId=${client.id}` });
+    await selectNextMonday();
+    await pressButton('10:00, 2 seats left', 'radio');
+
+    await pressButton(/^Book /);
+
+    await screen.findByText(/^Booked for/);
+    const { participants } = await account.call(endpoints.getBooking, { params: { id } });
+    expect(participants).toMatchObject([{ name: 'Mei Tanaka' }, { clientId: client.id }]);
+  });
+
+  test('without a meeting type, the screen offers to create one', async () => {
+    await renderApp({ account: await server.createAccount(), path: '/bookings/new' });
+
+    expect(await screen.findByText('Nothing to book yet')).toBeOnTheScreen();
+  });
+});
 
 describe('editing', () => {
   async function submitConflictingEdit() {
@@ -89,6 +129,34 @@ describe('participants', () => {
     await pressButton('Add');
 
     expect(await screen.findByRole('button', { name: 'Tom Becker, tom@example.com, invited' })).toBeOnTheScreen();
+  });
+
+  test('the client picker omits those who already take part', async () => {
+    const { account, path } = await createBookedAccount();
+    await account.call(endpoints.createClient, { body: { name: 'Tom Becker', email: 'tom@example.com' } });
+    await renderApp({ account, path: `${path}/add-participant` });
+
+    await pressButton('Choose from clients');
+
+    await screen.findByLabelText('Tom Becker, tom@example.com');
+    expect(screen.queryByLabelText(/^Mei Tanaka, /)).not.toBeOnTheScreen();
+  });
+
+  test('a client who was found in the picker is added', async () => {
+    const { account, id, path } = await createBookedAccount();
+    const client = await account.call(endpoints.createClient, { body: { name: 'Tom Becker' } });
+    await renderApp({ account, path: `${path}/add-participant` });
+    await pressButton('Choose from clients');
+    await typeText('Name, email or phone', 'BECK');
+    await pressButton('Tom Becker');
+
+    await pressButton('Add');
+
+    await screen.findByText('Tom Becker added');
+    expect((await getBooking(account, id)).participants).toMatchObject([
+      { name: 'Mei Tanaka' },
+      { clientId: client.id },
+    ]);
   });
 
   test('a removed participant leaves the list', async () => {

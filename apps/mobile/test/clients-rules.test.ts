@@ -1,7 +1,9 @@
 import { createTimeFormatter } from '@repo/time';
+import { QueryClient } from '@tanstack/react-query';
 import { describeClientActivity } from '../src/features/clients/client-labels';
 import { upsertClient } from '../src/features/clients/client-pages';
 import { groupClientsByInitial, searchClients } from '../src/features/clients/client-search';
+import { saveOfflineNotes } from '../src/features/clients/offline-notes';
 
 function buildClient(name, fields) {
   return { id: name, name, email: null, phoneE164: null, nextBookingStart: null, lastBookingStart: null, ...fields };
@@ -65,5 +67,30 @@ describe('upsertClient', () => {
     const pages = upsertClient(buildPages(lastCursor), client);
 
     expect(listNames(pages.flatMap(({ items }) => items))).toEqual(expectedNames);
+  });
+});
+
+describe('saveOfflineNotes', () => {
+  function listKeptIds(entries) {
+    const queryClient = new QueryClient();
+    for (const entry of entries) saveOfflineNotes(queryClient, entry);
+    return queryClient.getQueryData(['clientNotes']).map(({ id }) => id);
+  }
+
+  test('drops the oldest of 101 notes', () => {
+    const ids = listKeptIds(
+      Array.from({ length: 101 }, (_, index) => ({ id: `client${index}`, notes: 'Call first.' })),
+    );
+
+    expect([ids.length, ids.at(-1)]).toEqual([100, 'client1']);
+  });
+
+  test('removes notes that were cleared', () => {
+    expect(
+      listKeptIds([
+        { id: 'mei', notes: 'Call first.' },
+        { id: 'mei', notes: '' },
+      ]),
+    ).toEqual([]);
   });
 });

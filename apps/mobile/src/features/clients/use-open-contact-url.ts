@@ -1,5 +1,5 @@
-import { useDeviceServices } from '../../../device/device-services';
-import { showToast } from '../../../ui/toast';
+import { useDeviceServices } from '../../device/device-services';
+import { showToast } from '../../ui/toast';
 
 interface ContactUrlOpeners {
   composeEmail: (email: string) => Promise<void>;

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createFakeDeviceServices } from '../dev/fake-device-services';
 import { createApi } from '../src/api/create-api';
 import { loadSessionStore } from '../src/api/session-store';
+import { readStoredText } from './support/device-events';
 
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 const START = '2027-03-09T09:00:00.000Z';
@@ -55,10 +56,6 @@ function buildPagedData(buildItem, pageCount, pageSize) {
     nextCursor: pageIndex + 1 < pageCount ? 'cursor' : null,
   }));
   return { pages, pageParams: pages.map(() => 'cursor') };
-}
-
-function readStoredText(device) {
-  return Object.values(device.state.storedEntries).join('');
 }
 
 /** Signs in on a new device, and resolves once `dataByResource` is in its storage. */
