@@ -1,10 +1,13 @@
 import englishCountryNames from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
-import moment from 'moment-timezone';
+import zoneMetadata from 'moment-timezone/data/meta/latest.json' with { type: 'json' };
+import { OTHER_CITIES } from './other-cities';
 import { getUtcOffsetMin } from './time-zones';
 
 export interface TimeZoneOption {
   timeZone: string;
   city: string;
+  otherCities: string[];
+  /** The names of the city's country, the usual one first. */
   countryNames: string[];
 }
 
@@ -17,6 +20,9 @@ const RENAMED_CITIES: Record<string, string> = {
   Rangoon: 'Yangon',
   Saigon: 'Ho Chi Minh',
 };
+
+/** Zones whose first country in the IANA data differs from ISO 3166. */
+const COUNTRY_CODE_OVERRIDES: Record<string, string> = { 'Europe/Simferopol': 'UA' };
 
 export function getTimeZoneCity(timeZone: string): string {
   // The sign of an "Etc/GMT+5" name is the opposite of its offset.
@@ -47,17 +53,14 @@ export function listCountryNames(countryCode: string): string[] {
 
 /** Lists UTC and each inhabited zone, sorted by city. */
 export function listTimeZoneOptions(): TimeZoneOption[] {
-  const countryCodesByZone = new Map<string, string[]>([['UTC', []]]);
-  for (const countryCode of moment.tz.countries()) {
-    for (const timeZone of moment.tz.zonesForCountry(countryCode)) {
-      countryCodesByZone.set(timeZone, [...(countryCodesByZone.get(timeZone) ?? []), countryCode]);
-    }
-  }
-  return [...countryCodesByZone]
-    .map(([timeZone, countryCodes]) => ({
-      timeZone,
-      city: getTimeZoneCity(timeZone),
-      countryNames: countryCodes.flatMap(listCountryNames),
+  const zones = [{ name: 'UTC', countries: [] }, ...Object.values(zoneMetadata.zones)];
+  return zones
+    .map(({ name, countries }) => ({
+      timeZone: name,
+      city: getTimeZoneCity(name),
+      otherCities: OTHER_CITIES[name] ?? [],
+      // The city's own country is first. The others share its clock, and each of them also has its own zone.
+      countryNames: listCountryNames(COUNTRY_CODE_OVERRIDES[name] ?? countries[0] ?? ''),
     }))
     .sort((first, second) => (first.city < second.city ? -1 : 1));
 }

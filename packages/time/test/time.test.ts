@@ -50,8 +50,20 @@ test.each([
   expect(formatTimeZone(Date.parse('2027-02-09'), timeZone)).toBe(expected);
 });
 
-test('a time zone option lists its country', () => {
-  expect(listTimeZoneOptions().find(({ city }) => city === 'Tokyo').countryNames).toContain('Japan');
+test.each([
+  ['Tokyo', 'Japan'],
+  ['Toronto', 'Canada'],
+  ['Singapore', 'Singapore'],
+])('the time zone option %s has the country of its own city, %s', (cityName, expectedCountry) => {
+  expect(listTimeZoneOptions().find(({ city }) => city === cityName).countryNames).toEqual([expectedCountry]);
+});
+
+test.each([
+  ['San Francisco', 'America/Los_Angeles'],
+  ['Mumbai', 'Asia/Kolkata'],
+  ['Beijing', 'Asia/Shanghai'],
+])('%s is listed under %s', (city, expectedTimeZone) => {
+  expect(listTimeZoneOptions().find(({ otherCities }) => otherCities.includes(city)).timeZone).toBe(expectedTimeZone);
 });
 
 test('a date that does not exist is invalid', () => {

@@ -1,8 +1,16 @@
 import { matchesSearch, normalizeSearchText } from '@repo/contracts';
-import { createTimeFormatter, formatTimeZone, formatUtcOffset, getTimeZoneCity, listTimeZoneOptions } from '@repo/time';
+import {
+  createTimeFormatter,
+  formatTimeZone,
+  formatUtcOffset,
+  getTimeZoneCity,
+  listTimeZoneOptions,
+  type TimeZoneOption,
+} from '@repo/time';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useDeviceServices } from '../device/device-services';
 import { EmptyState } from './empty-state';
 import { GroupedList } from './grouped-list';
@@ -20,6 +28,12 @@ interface TimeZoneSelectProps {
   onChange: (timeZone: string) => void;
 }
 
+/** Names the city that `search` matched when the zone has another name, and otherwise the country. */
+function describeLocation({ city, otherCities, countryNames }: TimeZoneOption, search: string): string | undefined {
+  const matchedCity = [city, ...otherCities].find((name) => matchesSearch(normalizeSearchText(name), search));
+  return matchedCity && matchedCity !== city ? `Also ${matchedCity}` : countryNames[0];
+}
+
 function TimeZoneSheet({
   label = 'Time zone',
   value,
@@ -33,7 +47,9 @@ function TimeZoneSheet({
     () =>
       listTimeZoneOptions().map((option) => ({
         ...option,
-        searchText: normalizeSearchText([option.city, option.timeZone, ...option.countryNames].join(' ')),
+        searchText: normalizeSearchText(
+          [option.city, option.timeZone, ...option.otherCities, ...option.countryNames].join(' '),
+        ),
       })),
     [],
   );
@@ -67,14 +83,16 @@ function TimeZoneSheet({
             message="Try the nearest large city, or the country."
           />
         }
-        renderItem={({ timeZone, city, countryNames }) => (
+        renderItem={(option) => (
           <ListRow
-            title={city}
-            subtitle={[countryNames[0], formatUtcOffset(now, timeZone)].filter(Boolean).join(' · ')}
-            value={createTimeFormatter({ ...deviceLocale, timeZone }).formatTime(now)}
-            aria-selected={city === selectedCity}
-            trailing={city === selectedCity && <Icon icon={Check} color="accent" />}
-            onPress={() => selectTimeZone(timeZone)}
+            title={option.city}
+            subtitle={[describeLocation(option, search), formatUtcOffset(now, option.timeZone)]
+              .filter(Boolean)
+              .join(' · ')}
+            value={createTimeFormatter({ ...deviceLocale, timeZone: option.timeZone }).formatTime(now)}
+            aria-selected={option.city === selectedCity}
+            trailing={option.city === selectedCity && <Icon icon={Check} color="accent" />}
+            onPress={() => selectTimeZone(option.timeZone)}
           />
         )}
       />
@@ -86,12 +104,18 @@ function TimeZoneSheet({
 export function TimeZoneRow(props: TimeZoneSelectProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const now = useNow();
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <ListRow
         title={props.label ?? 'Time zone'}
         value={props.value ? formatTimeZone(now, props.value) : 'Not set'}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {isOpen && <TimeZoneSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
