@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useIsSignedIn } from '../api/api-context';
 import { FONT_FAMILIES, useTheme } from '../ui/theme';
-import { ToastHost } from '../ui/toast';
+import { RootToastHost } from '../ui/toast-host';
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
@@ -37,7 +37,7 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
-      <ToastHost />
+      <RootToastHost />
     </ThemeProvider>
   );
 }

@@ -15,22 +15,21 @@ const NARROW_SCREEN_WIDTH = 360;
 
 const TABS = [
   { name: 'index', title: 'Agenda', icon: CalendarDays },
-  { name: 'meeting-types', title: 'Meeting types', icon: Link2 },
+  { name: 'meeting-types', title: 'Meeting types', shortTitle: 'Types', icon: Link2 },
   { name: 'availability', title: 'Availability', icon: Clock },
   { name: 'clients', title: 'Clients', icon: Users },
   { name: 'settings', title: 'Settings', icon: Settings },
 ];
 
 function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): ReactNode {
-  const fontSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 9.5 : 11;
   return (
-    // Wider than its tab, so that "Meeting types" fits on a 320-point screen.
+    // Wider than its tab, so that "Meeting types" stays on one line.
     <Text
       weight={isFocused ? 'semibold' : 'medium'}
       color={isFocused ? 'accent' : 'textMuted'}
       isCentered
       allowFontScaling={false}
-      style={{ width: 84, fontSize, lineHeight: 14 }}
+      style={{ width: 84, fontSize: 11, lineHeight: 14 }}
     >
       {title}
     </Text>
@@ -39,6 +38,7 @@ function TabLabel({ title, isFocused }: { title: string; isFocused: boolean }): 
 
 export function TabsLayout(): ReactNode {
   const tabBarStyle = useTabBarStyle();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   useOfflinePrefetch();
   return (
     <Tabs
@@ -48,7 +48,7 @@ export function TabsLayout(): ReactNode {
         tabBarStyle,
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {TABS.map(({ name, title, shortTitle = title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -56,7 +56,7 @@ export function TabsLayout(): ReactNode {
             title,
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? 'accent' : 'textMuted'} />,
-            tabBarLabel: ({ focused }) => <TabLabel title={title} isFocused={focused} />,
+            tabBarLabel: ({ focused }) => <TabLabel title={isNarrow ? shortTitle : title} isFocused={focused} />,
           }}
         />
       ))}

@@ -1,13 +1,12 @@
-import type { ColorName } from '@repo/design-tokens';
+import { LIGHT_COLORS, type ColorName } from '@repo/design-tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useDeviceServices } from '../device/device-services';
 import { Icon, type IconComponent } from './icon';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 import { MIN_ROW_HEIGHT, SPACING, useTheme } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
-import { LIGHT_COLORS } from '@repo/design-tokens';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -22,6 +21,13 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   isEmphasized?: boolean;
   /** Makes the row an action, such as "Sign out" in `danger`. */
   color?: ColorName;
+}
+
+const EMAIL_OR_URL_PATTERN = /^[!-~]+[@/][!-~]+$/;
+
+/** An email address or a URL has no space to wrap at, so it is shortened instead of broken inside a word. */
+function getTruncationProps(text: string): TextProps {
+  return EMAIL_OR_URL_PATTERN.test(text) ? { numberOfLines: 1, ellipsizeMode: 'middle' } : {};
 }
 
 export function ListRow({
@@ -42,11 +48,11 @@ export function ListRow({
     <>
       {icon ? <Icon icon={icon} color={color} /> : leading}
       <View style={styles.texts}>
-        <Text weight={isEmphasized ? 'semibold' : 'regular'} color={color}>
+        <Text weight={isEmphasized ? 'semibold' : 'regular'} color={color} {...getTruncationProps(title)}>
           {title}
         </Text>
         {subtitle ? (
-          <Text size="small" color="textMuted">
+          <Text size="small" color="textMuted" {...getTruncationProps(subtitle)}>
             {subtitle}
           </Text>
         ) : null}

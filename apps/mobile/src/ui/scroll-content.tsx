@@ -4,8 +4,8 @@ import { SPACING } from './theme';
 import { useBottomInset } from './use-bottom-inset';
 import { useRefreshControl } from './use-refresh-control';
 
-/** Leaves room below the focused field for its error and the button that follows it. */
-const KEYBOARD_CLEARANCE = 120;
+/** Leaves room below the focused field for its error, and for the next button or a bottom bar with a caption. */
+const KEYBOARD_CLEARANCE = 150;
 
 /** The padded, scrolling body of a screen. */
 export function ScrollContent({
@@ -17,6 +17,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={{ gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom }}
     >

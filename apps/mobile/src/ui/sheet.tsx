@@ -8,7 +8,8 @@ import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
-import { ToastHost } from './toast';
+import { BAR_CLEARANCE, ToastHost } from './toast-host';
+import { HasBottomBarContext } from './use-bottom-inset';
 
 interface SheetProps {
   title: string;
@@ -23,36 +24,39 @@ export function Sheet({ title, onClose, isFullHeight, children }: PropsWithChild
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.scrim }]}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={onClose}
-          style={{ flexGrow: isFullHeight ? 0 : 1, minHeight: insets.top + SPACING.xl }}
-        />
-        <Animated.View
-          entering={FadeInDown.duration(180)}
-          style={[styles.sheet, isFullHeight && styles.container, { backgroundColor: colors.background }]}
-        >
-          <Row gap="md" style={styles.header}>
-            <Text role="heading" size="headline" weight="semibold" style={styles.container}>
-              {title}
-            </Text>
-            <IconButton variant="filled" icon={X} label="Close" onPress={onClose} />
-          </Row>
-          {isFullHeight ? (
-            <View style={styles.container}>{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-            >
-              {children}
-            </ScrollView>
-          )}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <ToastHost />
+      {/* A sheet covers the bar of the screen that opened it. */}
+      <HasBottomBarContext value={false}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.container, { backgroundColor: colors.scrim }]}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={onClose}
+            style={{ flexGrow: isFullHeight ? 0 : 1, minHeight: insets.top + SPACING.xl }}
+          />
+          <Animated.View
+            entering={FadeInDown.duration(180)}
+            style={[styles.sheet, isFullHeight && styles.container, { backgroundColor: colors.background }]}
+          >
+            <Row gap="md" style={styles.header}>
+              <Text role="heading" size="headline" weight="semibold" style={styles.container}>
+                {title}
+              </Text>
+              <IconButton variant="filled" icon={X} label="Close" onPress={onClose} />
+            </Row>
+            {isFullHeight ? (
+              <View style={styles.container}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <ToastHost clearance={BAR_CLEARANCE} />
+      </HasBottomBarContext>
     </Modal>
   );
 }

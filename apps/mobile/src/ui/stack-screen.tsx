@@ -1,14 +1,14 @@
 import { router, Stack } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOnline } from '../api/online';
 import { OfflineBanner } from './banner';
 import { BottomBar } from './bottom-bar';
 import { TextButton } from './button';
 import { Column, Row } from './layout';
 import { SPACING, useTheme } from './theme';
-import { ToastHost } from './toast';
+import { ToastHost } from './toast-host';
 import { HasBottomBarContext } from './use-bottom-inset';
-import { useIsOnline } from '../api/online';
 
 export interface StackScreenProps {
   title?: string;
@@ -26,7 +26,11 @@ export function closeScreen(): void {
 }
 
 function HeaderItems({ children }: PropsWithChildren): ReactNode {
-  return <Row style={{ paddingHorizontal: SPACING.sm }}>{children}</Row>;
+  return (
+    <Row testID="header-items" style={{ paddingHorizontal: SPACING.sm }}>
+      {children}
+    </Row>
+  );
 }
 
 /** A pushed screen under the native header. */
@@ -50,7 +54,10 @@ export function StackScreen({
         </View>
       )}
       <HasBottomBarContext value={Boolean(bottomBar)}>
-        <Column isFlexible>{children}</Column>
+        <Column isFlexible>
+          {children}
+          <ToastHost />
+        </Column>
       </HasBottomBarContext>
       {bottomBar ? <BottomBar>{bottomBar}</BottomBar> : null}
     </Column>
@@ -74,7 +81,6 @@ export function ModalScreen({
         }}
       />
       <StackScreen {...props} />
-      <ToastHost />
     </>
   );
 }
