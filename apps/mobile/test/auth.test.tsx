@@ -1,6 +1,14 @@
 import { endpoints } from '@repo/contracts';
 import { screen } from '@testing-library/react-native';
-import { createBooking, createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
+import {
+  createBooking,
+  createDevice,
+  createMeetingType,
+  pressButton,
+  renderApp,
+  server,
+  typeText,
+} from './support/render-app';
 
 const PASSWORD = 'correct horse';
 
@@ -78,4 +86,21 @@ test('a session that the server has ended returns to the sign-in screen', async 
   await renderApp({ account });
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+});
+
+test('Retry on the crash screen opens the app again', async () => {
+  const device = await createDevice(await server.createAccount());
+  const getLocale = jest.spyOn(device, 'getLocale').mockImplementation(() => {
+    throw new Error('locale unavailable');
+  });
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await renderApp({ device });
+  await screen.findByText('Something went wrong');
+  getLocale.mockRestore();
+  logError.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
+  expect(device.state.reportedErrors).toContainEqual(new Error('locale unavailable'));
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { parsePushTarget } from '../src/features/notifications/push-target';
 import { returnToForeground } from './support/device-events';
+import { recordRegisteredTokens } from './support/push-tokens';
 import {
   createBooking,
   createDevice,
@@ -14,18 +15,6 @@ import {
 } from './support/render-app';
 
 const SWITCH_VALUE_PROP = Platform.select({ ios: 'value', android: 'on' });
-
-/** Returns a list that collects each push token that the server accepts from `device`. */
-function recordRegisteredTokens(device) {
-  const tokens = [];
-  const { fetch } = device;
-  device.fetch = async (url, init) => {
-    const response = await fetch(url, init);
-    if (url.endsWith('/me/push-tokens') && response.ok) tokens.push(JSON.parse(init.body).token);
-    return response;
-  };
-  return tokens;
-}
 
 async function bookConsultation(account) {
   await createBooking(server, await createMeetingType(account), server.getNextMondayAt('10:00'));

@@ -28,6 +28,16 @@ test('the creator of an organization is its owner', async () => {
   expect(await screen.findByText('1 member · you are the owner')).toBeOnTheScreen();
 });
 
+test('a renamed organization shows its new name', async () => {
+  await renderApp({ account: await createOwnerAccount(server), path: '/organization' });
+
+  await pressButton('Edit');
+  await typeText('Name', 'Southlight');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Southlight' })).toBeOnTheScreen();
+});
+
 test('deleting the organization leads back to the creation prompt', async () => {
   await renderApp({ account: await createOwnerAccount(server), path: '/organization' });
 
@@ -58,6 +68,27 @@ describe('invitations', () => {
     await waitFor(() => expect(screen.queryByText('kai@example.com')).not.toBeOnTheScreen());
   });
 
+  test('a resent invitation is confirmed', async () => {
+    const owner = await createOwnerAccount(server);
+    const email = server.createEmailAddress();
+    await inviteAccount(owner, { email });
+    await renderApp({ account: owner, path: '/organization' });
+
+    await pressButton(`Resend invitation to ${email}`);
+
+    expect(await screen.findByText('Invitation sent again')).toBeOnTheScreen();
+  });
+
+  test('a declined invitation leaves the screen', async () => {
+    const invitee = await server.createAccount();
+    await inviteAccount(await createOwnerAccount(server), invitee);
+    await renderApp({ account: invitee, path: '/organization' });
+
+    await pressButton('Decline');
+
+    expect(await screen.findByText(/^Joining a team\?/)).toBeOnTheScreen();
+  });
+
   test('the invitation link can be accepted after a sign-in', async () => {
     const invitee = await server.createAccount({ password: 'long password' });
     await inviteAccount(await createOwnerAccount(server), invitee);
@@ -80,6 +111,16 @@ describe('members', () => {
 
     await screen.findByText('Sofia Lind');
     expect(screen.queryByRole('button', { name: /^(Edit|Invite|Delete|Sofia|Rina)/ })).not.toBeOnTheScreen();
+  });
+
+  test('a confirmed role change is saved', async () => {
+    const owner = await createOwnerAccount(server);
+    const member = await createTeammateAccount(server, owner);
+    await renderApp({ account: owner, path: `/organization/members/${member.id}` });
+
+    await pressButton(/^Admin/, 'radio');
+
+    await waitFor(async () => expect((await member.call(endpoints.getCurrentUser)).organization.role).toBe('admin'));
   });
 
   test('transferring ownership makes the former owner an admin', async () => {

@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { bookHostOnMonday, createOwnerAccount, createTeammateAccount } from '../../server/test/support/team-accounts';
 import { suggestTimeZone } from '../src/features/settings/suggest-time-zone';
 import { readStoredText, waitUntilStored } from './support/device-events';
-import { pressButton, renderApp, server, typeText } from './support/render-app';
+import { recordRegisteredTokens } from './support/push-tokens';
+import { createDevice, pressButton, renderApp, server, typeText } from './support/render-app';
 
 test.each([
   ['Europe/Berlin', 'Asia/Tokyo', 'Asia/Tokyo'],
@@ -43,6 +44,70 @@ test('a wrong current password is an error beside its field', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('alert', { name: 'That isn’t your current password.' })).toBeOnTheScreen();
+});
+
+test('a time zone is found by a large city that is not its name', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/settings' });
+  await pressButton(/^Time zone/);
+
+  await typeText('City or country', 'mumbai');
+
+  expect(await screen.findByRole('button', { name: /^Kolkata, Also Mumbai/ })).toBeOnTheScreen();
+});
+
+test('an invalid modal form shows a toast', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/profile' });
+  await typeText('Name', '');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+});
+
+test('the toast of a save stays after its modal has closed', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/settings' });
+  await pressButton('Set a password');
+  await typeText('New password', 'long password');
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Change password' });
+  expect(screen.getByText('Password saved')).toBeOnTheScreen();
+});
+
+describe('a forgotten password', () => {
+  async function resetPassword(email, password) {
+    await pressButton('Change password');
+    await pressButton('Forgot it?');
+    await screen.findByLabelText('6-digit code');
+    await typeText('6-digit code', (await server.waitForVerification(email)).code);
+    await typeText('New password', password);
+    await pressButton('Save');
+    await screen.findByText('Password saved');
+  }
+
+  test('is replaced with an emailed code', async () => {
+    const account = await server.createAccount({ password: 'long password' });
+    await renderApp({ account, path: '/settings' });
+
+    await resetPassword(account.email, 'another password');
+
+    const body = { email: account.email, password: 'another password' };
+    expect((await server.send(endpoints.signInWithPassword, { body })).status).toBe(200);
+  });
+
+  test('is replaced without ending the pushes of this phone', async () => {
+    const account = await server.createAccount({ password: 'long password' });
+    const device = await createDevice(account);
+    device.push.permission = 'granted';
+    const tokens = recordRegisteredTokens(device);
+    await renderApp({ device, path: '/settings' });
+    await waitFor(() => expect(tokens).toHaveLength(1));
+
+    await resetPassword(account.email, 'another password');
+
+    await waitFor(() => expect(tokens).toHaveLength(2));
+  });
 });
 
 describe('sign-out', () => {

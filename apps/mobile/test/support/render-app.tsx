@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { createDevServerClient } from '../../../server/test/support/dev-server-client';
 import { createFakeDeviceServices } from '../../dev/fake-device-services';
 import { loadSessionStore } from '../../src/api/session-store';
 import { AppProviders } from '../../src/app-providers';
 import { hideToast } from '../../src/ui/toast';
+import { waitUntilStored } from './device-events';
 
 export * from '../../../server/test/support/api-factories';
 
@@ -31,7 +32,7 @@ export async function renderApp({ account, path = '/', device } = {}) {
 
 /** Closes the app once the offline cache holds `text`. */
 export async function closeAppAfterCaching(device, text) {
-  await waitFor(() => expect(Object.values(device.state.storedEntries).join('')).toContain(text));
+  await waitUntilStored(device, text);
   screen.unmount();
 }
 

@@ -10,6 +10,7 @@ import { TimeZoneRow } from '../../ui/time-zone-row';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { AuthScreen } from './auth-screen';
 import { ExpiredLink } from './expired-link';
+import { NEW_PASSWORD_INPUT_PROPS } from './input-props';
 import { useSignInMutation } from './queries';
 
 export function CreateProfileScreen({ verificationToken }: { verificationToken: string }): ReactNode {
@@ -50,11 +51,9 @@ export function CreateProfileScreen({ verificationToken }: { verificationToken: 
       <FormTextField
         control={form.control}
         name="password"
+        {...NEW_PASSWORD_INPUT_PROPS}
         label="Password (optional)"
         hint="Without one, you sign in with an emailed code."
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />

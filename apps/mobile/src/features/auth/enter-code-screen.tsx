@@ -10,6 +10,7 @@ import { FONT_FAMILIES } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { AuthScreen } from './auth-screen';
+import { CODE_INPUT_PROPS } from './input-props';
 import { useRequestVerificationMutation, useVerifyMutation } from './queries';
 
 export type EnterCodeParams = { email: string; purpose: VerificationPurpose };
@@ -52,12 +53,8 @@ export function EnterCodeScreen({ email, purpose }: EnterCodeParams): ReactNode 
       <FormTextField
         control={form.control}
         name="code"
-        label="6-digit code"
+        {...CODE_INPUT_PROPS}
         onChangeText={changeCode}
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        textContentType="oneTimeCode"
         style={styles.code}
       />
       <Button label="Continue" isLoading={form.formState.isSubmitting} onPress={form.submit} />

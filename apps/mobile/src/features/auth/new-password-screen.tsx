@@ -1,4 +1,4 @@
-import { endpoints, LIMITS } from '@repo/contracts';
+import { endpoints } from '@repo/contracts';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../api/request-error';
 import { Button } from '../../ui/button';
@@ -6,6 +6,7 @@ import { FormTextField } from '../../ui/form-fields';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { AuthScreen } from './auth-screen';
 import { ExpiredLink } from './expired-link';
+import { NEW_PASSWORD_INPUT_PROPS } from './input-props';
 import { useSignInMutation } from './queries';
 
 export function NewPasswordScreen({ verificationToken }: { verificationToken: string }): ReactNode {
@@ -26,12 +27,8 @@ export function NewPasswordScreen({ verificationToken }: { verificationToken: st
       <FormTextField
         control={form.control}
         name="password"
-        label="New password"
-        hint={`At least ${LIMITS.minPasswordLength} characters.`}
+        {...NEW_PASSWORD_INPUT_PROPS}
         autoFocus
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />

@@ -13,6 +13,7 @@ import { EMAIL_INPUT_PROPS } from '../../ui/text-field';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { AuthScreen } from './auth-screen';
 import type { EnterEmailParams } from './enter-email-screen';
+import { CURRENT_PASSWORD_INPUT_PROPS } from './input-props';
 import { useRequestVerificationMutation, useSignInMutation } from './queries';
 
 export function SignInScreen(): ReactNode {
@@ -64,9 +65,7 @@ export function SignInScreen(): ReactNode {
         name="password"
         label="Password"
         labelAction={<TextButton label="Forgot it?" size="small" onPress={() => openEmailScreen('password_reset')} />}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="current-password"
+        {...CURRENT_PASSWORD_INPUT_PROPS}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />

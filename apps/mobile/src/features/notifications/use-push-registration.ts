@@ -1,26 +1,22 @@
 import { endpoints } from '@repo/contracts';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useApi } from '../../api/api-context';
 import { subscribeToResume } from '../../api/subscribe-to-resume';
 import { useDeviceServices } from '../../device/device-services';
 import { usePushPermission } from './push-permission';
 
-/** Sends the push token to the server once the permission is granted. A failure is silent, and retried on resume. */
-export function usePushRegistration(): void {
+/** Returns a function that attaches the push token to the current server session, if the permission is granted. */
+export function useRegisterPushToken(): () => Promise<void> {
   const { push } = useDeviceServices();
   const { sendApiRequest } = useApi();
   const isGranted = usePushPermission() === 'granted';
-
-  useEffect(() => {
-    if (!isGranted) return;
-    let isRegistered = false;
-
-    async function registerToken(): Promise<void> {
-      if (isRegistered) return;
-      await sendApiRequest(endpoints.registerPushToken, { body: { token: await push.getToken() } });
-      isRegistered = true;
-    }
-
-    return subscribeToResume(() => void registerToken().catch(() => undefined));
+  return useCallback(async () => {
+    if (isGranted) await sendApiRequest(endpoints.registerPushToken, { body: { token: await push.getToken() } });
   }, [isGranted, push, sendApiRequest]);
+}
+
+/** Registers on each resume, which also retries a failure and replaces a token that the system has rotated. */
+export function usePushRegistration(): void {
+  const registerPushToken = useRegisterPushToken();
+  useEffect(() => subscribeToResume(() => void registerPushToken().catch(() => undefined)), [registerPushToken]);
 }

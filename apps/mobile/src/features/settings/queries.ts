@@ -3,6 +3,7 @@ import { useApi } from '../../api/api-context';
 import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
 import { buildQueryKey } from '../../api/use-api-query';
 import { showToast } from '../../ui/toast';
+import { useRegisterPushToken } from '../notifications/use-push-registration';
 import { useEndLocalSession } from './use-sign-out';
 
 export const CURRENT_USER_KEY = buildQueryKey('currentUser', endpoints.getCurrentUser, {});
@@ -37,6 +38,21 @@ export function useChangePasswordMutation(): ApiMutation<typeof endpoints.change
   return useApiMutation(endpoints.changePassword, {
     onSuccess(user) {
       setCurrentUser(() => user);
+      showToast({ title: 'Password saved' });
+    },
+  });
+}
+
+/** A reset ends every server session, so this device continues in the session that the response starts. */
+export function useResetPasswordMutation(): ApiMutation<typeof endpoints.resetPassword> {
+  const { sessionStore } = useApi();
+  const registerPushToken = useRegisterPushToken();
+  return useApiMutation(endpoints.resetPassword, {
+    async onSuccess(tokens) {
+      const session = sessionStore.getSession();
+      await (session ? sessionStore.replaceTokens(session.id, tokens) : sessionStore.startSession(tokens));
+      // `usePushRegistration` retries a failure on the next resume.
+      registerPushToken().catch(() => undefined);
       showToast({ title: 'Password saved' });
     },
   });

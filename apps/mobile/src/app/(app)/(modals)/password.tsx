@@ -1,1 +1,1 @@
-export { PasswordEditor as default } from '../../../features/settings/password-editor';
+export { PasswordEditor as default } from '../../../features/settings/password/password-editor';
