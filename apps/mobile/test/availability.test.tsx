@@ -17,6 +17,10 @@ async function listSchedules(account) {
   return (await account.call(endpoints.listSchedules)).items;
 }
 
+function createEmptySchedule(account) {
+  return account.call(endpoints.createSchedule, { body: { name: 'Evenings', timeZone: 'UTC', weekly: {} } });
+}
+
 async function openGlobalSchedule(account, changes) {
   const [schedule] = await listSchedules(account);
   await account.call(endpoints.updateSchedule, { params: { id: schedule.id }, body: { ...schedule, ...changes } });
@@ -145,6 +149,14 @@ test('a removed override is no longer saved', async () => {
   expect((await saveGlobalSchedule(account)).overrides).toEqual([]);
 });
 
+test('a past override is not listed', async () => {
+  await openGlobalSchedule(await server.createAccount(), { overrides: [{ date: '2020-04-05', closed: true }] });
+
+  await screen.findByText('Date overrides');
+
+  expect(screen.queryByText(formatDate('2020-04-05', 'dayMonthYear'))).not.toBeOnTheScreen();
+});
+
 test('opening a holiday of the chosen country saves an override with the usual hours', async () => {
   const account = await server.createAccount();
   await openGlobalSchedule(account);
@@ -190,9 +202,19 @@ test('a new schedule is listed', async () => {
   expect(await screen.findByRole('button', { name: /^Short week.*Tue – Fri 09:00 – 17:00$/ })).toBeOnTheScreen();
 });
 
+test('a schedule that a meeting type uses cannot be deleted', async () => {
+  const account = await server.createAccount();
+  const { id } = await createEmptySchedule(account);
+  await createMeetingType(account, { scheduleId: id });
+
+  await renderApp({ account, path: `/schedules/${id}` });
+
+  expect(await screen.findByRole('button', { name: 'Delete schedule' })).toBeDisabled();
+});
+
 test('an unused custom schedule is deleted after a confirmation', async () => {
   const account = await server.createAccount();
-  await account.call(endpoints.createSchedule, { body: { name: 'Evenings', timeZone: 'UTC', weekly: {} } });
+  await createEmptySchedule(account);
   const device = await renderApp({ account, path: '/availability' });
 
   await pressButton(/^Evenings/);

@@ -157,6 +157,16 @@ test('an admin creates a round-robin type under the organization’s link', asyn
   ]);
 });
 
+test('a member is offered no teammate as a host', async () => {
+  const { member } = await createOrganization();
+  await renderApp({ account: member, path: '/meeting-types/new' });
+
+  await pressButton('Hosts, Rina Shah');
+
+  await screen.findByRole('checkbox', { name: /^Rina Shah/ });
+  expect(screen.queryByRole('checkbox', { name: /^Sofia Lind/ })).not.toBeOnTheScreen();
+});
+
 test('a member of an organization can create a personal type', async () => {
   const { member } = await createOrganization();
   await renderApp({ account: member, path: '/meeting-types/new' });
