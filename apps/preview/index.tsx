@@ -1,17 +1,16 @@
 import { Root } from '@repo/mobile/src/root';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { createBrowserDeviceServices } from './src/browser-device-services';
+import { PhoneFrame } from './src/phone-frame';
 
-const PHONE_WIDTH = 430;
 const deviceServices = createBrowserDeviceServices();
 
 function Preview(): ReactNode {
   return (
-    <View style={{ flex: 1, width: '100%', maxWidth: PHONE_WIDTH, marginHorizontal: 'auto' }}>
+    <PhoneFrame>
       <Root deviceServices={deviceServices} />
-    </View>
+    </PhoneFrame>
   );
 }
 

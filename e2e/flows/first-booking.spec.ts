@@ -1,11 +1,20 @@
 import { expect, getControl, getField, server, test } from '../support/fixtures';
 
+/** Sends the app to the background or the foreground. A headless page is otherwise always visible. */
+function setVisibilityState(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
 test('a new user publishes a meeting type, is booked from another time zone, and sees it in the agenda', async ({
   page,
   browser,
 }) => {
   const hostEmail = server.createEmailAddress();
   const inviteeEmail = server.createEmailAddress();
+  await page.clock.install();
   await page.goto('/');
   await getControl(page, 'Create an account').click();
   await getField(page, 'Your email').fill(hostEmail);
@@ -31,11 +40,8 @@ test('a new user publishes a meeting type, is booked from another time zone, and
   await inviteePage.goto(`${server.url}/dev/inbox`);
   await expect(inviteePage.getByText(subject)).toBeVisible();
 
-  await page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith('query-cache/'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
-  await page.reload();
+  await setVisibilityState(page, 'hidden');
+  await page.clock.fastForward('01:00');
+  await setVisibilityState(page, 'visible');
   await expect(page.getByText(`Intro call · ${subject.slice(-5)} in Tokyo`)).toBeVisible();
 });

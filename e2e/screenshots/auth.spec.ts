@@ -1,4 +1,4 @@
-import { captureScreen, getControl, getField, server, test } from '../support/fixtures';
+import { captureScreen, getControl, getField, server, SMALL_PHONE_VIEWPORT, test } from '../support/fixtures';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
@@ -10,6 +10,8 @@ test('sign-in', async ({ page }) => {
   await page.context().setOffline(true);
   await getControl(page, 'Sign in').click();
   await captureScreen(page, 'auth/sign-in-unreachable', 'Can’t reach sign-in');
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await captureScreen(page, 'auth/sign-in-small', 'Welcome back');
 });
 
 test('sign-up', async ({ page }) => {
@@ -26,6 +28,8 @@ test('sign-up', async ({ page }) => {
   await captureScreen(page, 'auth/create-profile', 'Set up your profile');
   await getControl(page, /^Time zone/).click();
   await captureScreen(page, 'auth/time-zone-picker', 'All time zones');
+  await getField(page, 'City or country').fill('san');
+  await captureScreen(page, 'auth/time-zone-search', 'Also San Francisco');
   await page.goto(`${server.url}/dev/inbox/${index}`);
   await captureScreen(page, 'emails/sign-in-code', code);
   await page.goto(`${server.url}/auth/link?token=${token}`);
@@ -39,4 +43,13 @@ test('password reset and dead links', async ({ page }) => {
   await captureScreen(page, 'auth/expired-link', 'This link has expired');
   await page.goto('/no-such-screen');
   await captureScreen(page, 'auth/not-found', 'Nothing here');
+});
+
+test('crash screen', async ({ page }) => {
+  await page.goto('/create-profile?verificationToken=unused');
+  await getControl(page, /^Time zone/).waitFor();
+  // The time zone picker throws while it renders without this method.
+  await page.evaluate(() => delete String.prototype.normalize);
+  await getControl(page, /^Time zone/).click();
+  await captureScreen(page, 'auth/crash', 'Something went wrong');
 });

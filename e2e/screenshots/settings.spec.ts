@@ -46,9 +46,24 @@ test('account deletion as a member', async ({ page }) => {
   await bookHostOnMonday(server, member, 'Review', ['10:00']);
   await openApp(page, member, '/delete-account');
   await captureScreen(page, 'settings/delete-account-member', 'Hand over to');
+  await page.context().setOffline(true);
+  await getControl(page, 'Delete my account').click();
+  await captureScreen(page, 'settings/delete-account-offline', 'You’re offline');
 });
 
 test('account deletion as an owner', async ({ page }) => {
   await openApp(page, await createOwnerAccount(server), '/delete-account');
   await captureScreen(page, 'settings/delete-account-owner', 'You own an organization');
+});
+
+test('password reset', async ({ page }) => {
+  await openApp(page, await server.createAccount({ password: 'long password' }), '/password');
+  await getControl(page, 'Forgot it?').click();
+  await captureScreen(page, 'settings/reset-password', 'We sent a code');
+});
+
+test('denied notifications', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('fakePushState', JSON.stringify({ permission: 'denied' })));
+  await openApp(page, await server.createAccount(), '/notifications');
+  await captureScreen(page, 'settings/notifications-denied', 'Notifications are off');
 });

@@ -5,9 +5,10 @@ import type { DeviceServices } from '@repo/mobile/src/device/device-services';
 /** The fake device services, with the browser's own storage, network state, dialogs and clipboard. */
 export function createBrowserDeviceServices(): DeviceServices {
   const { locale, timeZone, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-  // Browser tests set `apiUrl` to reach their own server, and `fakeDeviceState` to deny a permission.
+  // Browser tests set `apiUrl` to reach their own server, and `fakeDeviceState` or `fakePushState` to deny a permission.
   const fakes = createFakeDeviceServices(localStorage.getItem('apiUrl') ?? 'http://localhost:4000');
   Object.assign(fakes.state, JSON.parse(localStorage.getItem('fakeDeviceState') ?? '{}'));
+  Object.assign(fakes.push, JSON.parse(localStorage.getItem('fakePushState') ?? '{}'));
   return {
     ...fakes,
     ...createFakeStorage(localStorage),

@@ -58,10 +58,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isOutlined = variant === 'outlined';
-  const highlightColor = (error ? 'danger' : undefined) ?? (isFocused ? 'accent' : undefined);
+  const focusColor = isFocused ? 'accent' : undefined;
+  const highlightColor = error ? 'danger' : focusColor;
 
   return (
-    <View style={isOutlined ? styles.outlinedField : styles.rowField}>
+    <View style={isOutlined ? styles.outlinedField : [styles.rowField, Boolean(error || hint) && styles.captionedRow]}>
       <Row style={styles.labelLine}>
         {isOutlined ? (
           <Text size="small" weight="semibold">
@@ -160,6 +161,7 @@ const styles = StyleSheet.create({
   outlinedInput: { paddingHorizontal: 14, paddingVertical: SPACING.md },
   box: { minHeight: MIN_ROW_HEIGHT, borderWidth: 1, borderRadius: RADIUS.control },
   rowField: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  captionedRow: { paddingBottom: SPACING.md },
   rowInput: { paddingVertical: SPACING.xs },
   labelLine: { justifyContent: 'space-between' },
   labelAction: { marginVertical: -SPACING.md },
