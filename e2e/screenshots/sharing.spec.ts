@@ -1,4 +1,5 @@
 import { endpoints } from '@repo/contracts';
+import { createOpenPoll } from '../../apps/server/test/support/dev-server-polls';
 import {
   captureScreen,
   createMeetingType,
@@ -49,20 +50,18 @@ test('sharing slots', async ({ page }) => {
 
 test('sharing a poll', async ({ page }) => {
   const host = await createHost();
-  const candidateSlots = [1, 2, 3].flatMap((dayOffset) =>
-    ['09:00', '14:00'].map((time) => server.getNextMondayAt(time, dayOffset)),
-  );
-  const poll = await createMeetingType(host, {
-    name: 'Spring planning',
-    kind: 'poll',
-    poll: { candidateSlots, maxVotesPerInvitee: 2, closesAt: server.getNextMondayAt('12:00') },
-  });
+  const { poll } = await createOpenPoll(server, host, { name: 'Spring planning' });
 
   await openApp(page, host, buildSharePath(poll));
   await captureScreen(page, 'sharing/poll', 'to vote on');
+});
+
+test('sharing a closed poll', async ({ page }) => {
+  const host = await createHost();
+  const { poll } = await createOpenPoll(server, host, { name: 'Spring planning' });
   await host.call(endpoints.closePoll, { params: { id: poll.id } });
-  await page.evaluate(() => localStorage.clear());
-  await page.reload();
+
+  await openApp(page, host, buildSharePath(poll));
   await captureScreen(page, 'sharing/poll-closed', 'This poll is closed');
 });
 

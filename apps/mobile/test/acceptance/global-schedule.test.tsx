@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createMeetingType, pressButton, renderApp, server } from '../support/render-app';
-import { listSharedTimes, openPath } from '../support/shared-slots';
+import { findPreviewTimes, openShareScreen } from '../support/sharing';
 
 describe('Global schedule', () => {
   test('closing Friday removes the Friday slots of both meeting types that use it', async () => {
@@ -8,7 +8,7 @@ describe('Global schedule', () => {
     const meetingTypes = [await createMeetingType(account), await createMeetingType(account, { name: 'Review' })];
     await renderApp({ account, path: '/availability' });
     await screen.findByText(/Used by 2 meeting types/);
-    openPath(`/share?meetingTypeId=${meetingTypes[0].id}`);
+    openShareScreen(meetingTypes[0]);
     await screen.findAllByLabelText(/^Friday/);
     await pressButton('Close');
 
@@ -17,10 +17,10 @@ describe('Global schedule', () => {
     await pressButton('Save');
     await screen.findByText('Mon – Thu');
 
-    for (const { id } of meetingTypes) {
-      openPath(`/share?meetingTypeId=${id}`);
-      await waitFor(() => {
-        expect(listSharedTimes(server.getNextMondayAt('00:00'))).toHaveLength(8);
+    for (const meetingType of meetingTypes) {
+      openShareScreen(meetingType);
+      await waitFor(async () => {
+        expect(await findPreviewTimes(server.getNextMondayAt('00:00'))).toHaveLength(8);
         expect(screen.queryAllByLabelText(/^Friday/).length).toBe(0);
       });
       await pressButton('Close');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMeetingType, pressButton, renderApp, server, typeText } from '../support/render-app';
-import { listSharedTimes, openPath } from '../support/shared-slots';
+import { findPreviewTimes, openShareScreen } from '../support/sharing';
 
 describe('Reverse calendar', () => {
   test('after a sync, slots that overlap a busy event from 14:00 to 15:00 disappear from Share slots', async () => {
@@ -9,8 +9,8 @@ describe('Reverse calendar', () => {
     const monday = server.getNextMondayAt('00:00');
     await renderApp({ account, path: '/availability' });
     await screen.findByText('Global schedule');
-    openPath(`/share?meetingTypeId=${meetingType.id}`);
-    await waitFor(() => expect(listSharedTimes(monday)).toContain('14:00'));
+    openShareScreen(meetingType);
+    expect(await findPreviewTimes(monday)).toContain('14:00');
     await pressButton('Close');
 
     await pressButton(/^Reverse calendar/);
@@ -19,10 +19,10 @@ describe('Reverse calendar', () => {
     await pressButton('Add');
     await pressButton('Sync now');
     await screen.findByRole('button', { name: 'Sync now', busy: false });
-    openPath(`/share?meetingTypeId=${meetingType.id}`);
+    openShareScreen(meetingType);
 
-    await waitFor(() =>
-      expect(listSharedTimes(monday)).toEqual(['09:00', '10:00', '11:00', '12:00', '13:00', '15:00', '16:00']),
+    await waitFor(async () =>
+      expect(await findPreviewTimes(monday)).toEqual(['09:00', '10:00', '11:00', '12:00', '13:00', '15:00', '16:00']),
     );
   });
 });

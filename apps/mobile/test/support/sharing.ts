@@ -1,6 +1,7 @@
 import { createTimeFormatter } from '@repo/time';
-import { screen, waitFor, within } from '@testing-library/react-native';
-import { createMeetingType, pressButton, server } from './render-app';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { pressButton } from './render-app';
 
 export function formatLongDate(instant) {
   return createTimeFormatter({ timeZone: 'UTC' }).formatDay(Date.parse(instant), 'long');
@@ -20,12 +21,6 @@ export async function pressOutputButton(name) {
   await pressButton(name);
 }
 
-/** Its candidates are 10:00 and 20:00 on the Tuesday after `getNextMondayAt`. */
-export function createOpenPoll(host) {
-  const candidateSlots = [server.getNextMondayAt('10:00', 1), server.getNextMondayAt('20:00', 1)];
-  return createMeetingType(host, {
-    name: 'Planning',
-    kind: 'poll',
-    poll: { candidateSlots, maxVotesPerInvitee: 1, closesAt: server.getNextMondayAt('12:00') },
-  });
+export function openShareScreen({ id }) {
+  act(() => router.push(`/share?meetingTypeId=${id}`));
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@repo/contracts';
-import { addDays, countDaysBetween, formatCount, type TimeFormatter } from '@repo/time';
+import { addDays, countDaysBetween, formatCount } from '@repo/time';
 import { useState, type ReactNode } from 'react';
 import { useTimeFormatter } from '../../device/use-time-formatter';
 import { Button } from '../../ui/button';
@@ -9,6 +9,7 @@ import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { formatPeriod } from '../schedules/schedule-labels';
 
 const PRESET_DAY_COUNTS = [7, 14, 30];
 
@@ -16,11 +17,6 @@ interface DateRangeRowProps {
   value: DateRange;
   today: string;
   onChange: (range: DateRange) => void;
-}
-
-export function formatDateRange({ startDate, endDate }: DateRange, { formatDate }: TimeFormatter): string {
-  if (startDate === endDate) return formatDate(startDate);
-  return `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
 }
 
 function DateRangeSheet({ value, today, onChange, onClose }: DateRangeRowProps & { onClose: () => void }): ReactNode {
@@ -58,7 +54,11 @@ export function DateRangeRow(props: DateRangeRowProps): ReactNode {
   const formatter = useTimeFormatter();
   return (
     <>
-      <ListRow title="Dates" value={formatDateRange(props.value, formatter)} onPress={() => setIsOpen(true)} />
+      <ListRow
+        title="Dates"
+        value={formatPeriod(props.value, props.today, formatter)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <DateRangeSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );

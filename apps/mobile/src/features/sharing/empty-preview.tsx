@@ -5,7 +5,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { runIfOnline } from '../../api/online';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import type { EmptyState } from '../../ui/empty-state';
@@ -15,6 +14,7 @@ import { QueryView } from '../../ui/query-view';
 import { SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { openMeetingTypeSettings } from '../meeting-types/navigation';
 import type { SharePreviewQuery } from './queries';
 
 const SKELETON_SLOT_COUNTS = [7, 6, 4];
@@ -57,17 +57,17 @@ function Notice({ icon, title, message, action }: ComponentProps<typeof EmptySta
   );
 }
 
-/** Explains why the preview lists no slot. */
-export function EmptyPreview({
-  meetingType,
-  query,
-}: {
+interface EmptyPreviewProps {
   meetingType: MeetingType;
   query: SharePreviewQuery;
-}): ReactNode {
+}
+
+/** Explains why the preview lists no slot. */
+export function EmptyPreview({ meetingType, query }: EmptyPreviewProps): ReactNode {
   const { id, active, poll, canEdit } = meetingType;
+  const noun = poll ? 'poll' : 'meeting type';
   const editAction = canEdit
-    ? { label: 'Edit meeting type', onPress: () => runIfOnline(() => router.push(`/meeting-types/${id}/edit`)) }
+    ? { label: `Edit ${noun}`, onPress: () => openMeetingTypeSettings(meetingType) }
     : undefined;
 
   if (poll && poll.status !== 'open')
@@ -75,7 +75,7 @@ export function EmptyPreview({
       <Notice
         icon={Lock}
         title="This poll is closed"
-        message="It takes no more votes, so there is nothing to share."
+        message="It takes no more votes, so there’s nothing to share."
         action={{ label: 'See results', onPress: () => router.dismissTo(`/polls/${id}`) }}
       />
     );
@@ -83,8 +83,8 @@ export function EmptyPreview({
     return (
       <Notice
         icon={PowerOff}
-        title="This meeting type is off"
-        message="Nobody can book it until it is turned on."
+        title={`This ${noun} is off`}
+        message={`Nobody can ${poll ? 'vote' : 'book it'} until it’s turned on.`}
         action={editAction}
       />
     );

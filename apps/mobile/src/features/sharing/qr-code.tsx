@@ -19,7 +19,7 @@ export function exportPng(svg: Svg | null): Promise<string> {
 }
 
 /**
- * Dark on white in both themes. The drawing has print size and is scaled to `size` by a transform,
+ * Dark on white in both themes. The SVG is laid out at `MIN_PNG_SIZE_PX` or more, and is scaled to `size` by a transform,
  * because on iOS `toDataURL` exports a view at its layout size, whatever size is requested.
  */
 export function QrCode({ text, size, ref }: { text: string; size: number; ref: Ref<Svg> }): ReactNode {

@@ -51,7 +51,7 @@ export function ShareActions({ meetingType, selection, disabled }: ShareActionsP
 
   function openQrCode({ url }: ShareLink): void {
     const hostNames = hosts.map(({ displayName }) => displayName).join(', ');
-    const subtitle = `${hostNames} · ${formatDuration(durationMin)}`;
+    const subtitle = `${formatDuration(durationMin)} with ${hostNames}`;
     router.push({ pathname: '/qr-code', params: { url, title: name, subtitle, avatarName: hosts[0]?.displayName } });
   }
 

@@ -1,5 +1,5 @@
 import { LIMITS, type MeetingType, type ShareSelection } from '@repo/contracts';
-import { formatCount, getTimeZoneCity } from '@repo/time';
+import { formatCount, getLocalDate, getTimeZoneCity } from '@repo/time';
 import type { ReactNode } from 'react';
 import { useDeviceServices } from '../../device/device-services';
 import { useTimeFormatter } from '../../device/use-time-formatter';
@@ -10,24 +10,30 @@ import { FormScreen } from '../../ui/form-screen';
 import { ListRow } from '../../ui/list-row';
 import { EMAIL_INPUT_PROPS } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
+import { useNow } from '../../ui/use-now';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { useCurrentUser } from '../auth/current-user';
 import { useMeetingTypesQuery } from '../meeting-types/queries';
+import { formatPeriod } from '../schedules/schedule-labels';
 import { ClientRecipients } from './client-recipients';
-import { formatDateRange } from './date-range-row';
 import { useSendShareEmailMutation } from './queries';
 import { createShareEmailFormSchema } from './share-email-form';
 
-function SelectionSummary({
-  meetingType,
-  selection,
-}: {
+interface SelectionSummaryProps {
   meetingType: MeetingType;
   selection: ShareSelection;
-}): ReactNode {
-  const formatter = useTimeFormatter();
+}
+
+interface ShareEmailScreenProps {
+  meetingTypeId: string;
+  selection: ShareSelection;
+}
+
+function SelectionSummary({ meetingType, selection }: SelectionSummaryProps): ReactNode {
   const { rangeStart: startDate, rangeEnd: endDate, timeZone } = selection;
-  const dates = startDate && endDate ? formatDateRange({ startDate, endDate }, formatter) : 'Times to vote on';
+  const formatter = useTimeFormatter();
+  const today = getLocalDate(useNow(), timeZone);
+  const dates = startDate && endDate ? formatPeriod({ startDate, endDate }, today, formatter) : 'Times to vote on';
   return (
     <Card>
       <ListRow
@@ -40,13 +46,7 @@ function SelectionSummary({
   );
 }
 
-export function ShareEmailScreen({
-  meetingTypeId,
-  selection,
-}: {
-  meetingTypeId: string;
-  selection: ShareSelection;
-}): ReactNode {
+export function ShareEmailScreen({ meetingTypeId, selection }: ShareEmailScreenProps): ReactNode {
   const { uses24HourClock } = useDeviceServices().getLocale();
   const { email: senderEmail } = useCurrentUser();
   const meetingType = useMeetingTypesQuery().data?.items.find(({ id }) => id === meetingTypeId);
@@ -70,7 +70,7 @@ export function ShareEmailScreen({
             name="emails"
             variant="row"
             label="Email addresses"
-            placeholder="Type or paste, separated by spaces or commas"
+            placeholder="Separate with spaces or commas"
             multiline
             {...EMAIL_INPUT_PROPS}
           />

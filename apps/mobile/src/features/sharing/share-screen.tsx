@@ -1,7 +1,7 @@
 import type { MeetingType } from '@repo/contracts';
 import { addDays, getLocalDate } from '@repo/time';
 import { router } from 'expo-router';
-import Link2 from 'lucide-react-native/icons/link';
+import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactNode } from 'react';
 import { runIfOnline } from '../../api/online';
 import { Card } from '../../ui/card';
@@ -80,7 +80,7 @@ export function ShareScreen({ meetingTypeId }: { meetingTypeId?: string }): Reac
       <QueryView query={{ ...query, data: query.isFetching ? undefined : query.data }}>
         {() => (
           <EmptyState
-            icon={Link2}
+            icon={Link}
             title="Nothing to share"
             message={
               selectedId
