@@ -23,6 +23,17 @@ test('clients', async ({ page }) => {
   await captureScreen(page, 'clients/edit', 'Delete client');
 });
 
+test('a teammate’s client', async ({ page }) => {
+  const owner = await server.createAccount();
+  const member = await server.createAccount({ displayName: 'Rina Shah' });
+  await owner.call(endpoints.createOrganization, { body: { name: 'Harbor Studio' } });
+  const invitation = await owner.call(endpoints.inviteMember, { body: { email: member.email, role: 'member' } });
+  await member.call(endpoints.acceptInvitation, { params: { id: invitation.id } });
+  const body = { name: 'Priya Nair', email: 'priya@example.com', notes: 'Prefers mornings. Renewal due in June.' };
+  await openApp(page, owner, `/clients/${(await member.call(endpoints.createClient, { body })).id}`);
+  await captureScreen(page, 'clients/detail-teammate', 'Rina Shah’s client');
+});
+
 test('clients offline', async ({ page }) => {
   await openApp(page, await server.signInToDemoAccount(), '/clients');
   await getControl(page, /^Daniel Reyes/).waitFor();
@@ -71,6 +82,9 @@ test('long names on a small phone', async ({ page }) => {
   await getControl(page, /^Maximiliana/).click();
   await getControl(page, 'WhatsApp').click();
   await captureScreen(page, 'clients/detail-small', 'No phone number yet');
+  await page.getByText('60 min · Upcoming').scrollIntoViewIfNeeded();
+  await page.getByText('No phone number yet').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'clients/history-small', '60 min · Upcoming');
 });
 
 test('contact import', async ({ page }) => {

@@ -36,6 +36,29 @@ describe('new booking', () => {
     expect(participants).toMatchObject([{ name: 'Mei Tanaka' }, { clientId: client.id }]);
   });
 
+  test('a missing name is explained in a toast, since its field is out of view', async () => {
+    const account = await server.createAccount();
+    await createMeetingType(account);
+    await renderApp({ account, path: '/bookings/new' });
+    await selectNextMonday();
+    await pressButton('11:00', 'radio');
+
+    await pressButton(/^Book /);
+
+    expect(await screen.findByText('Not booked')).toBeOnTheScreen();
+  });
+
+  test('the calendar ends at the booking horizon', async () => {
+    const account = await server.createAccount();
+    await createMeetingType(account, { horizonDays: 1 });
+    await renderApp({ account, path: '/bookings/new' });
+
+    // On the last day of a month, the horizon lies in the next one.
+    await pressButton('Next month');
+
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
+
   test('without a meeting type, the screen offers to create one', async () => {
     await renderApp({ account: await server.createAccount(), path: '/bookings/new' });
 

@@ -138,6 +138,18 @@ describe('editor', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mei T.');
   });
 
+  test('it starts from the notes that were changed elsewhere', async () => {
+    const { account, path } = await createAccountWithClient({ notes: 'Call first.' });
+    const [{ id }] = await listStoredClients(account);
+    await renderApp({ account, path });
+    await screen.findByText('Call first.');
+    await account.call(endpoints.updateClient, { params: { id }, body: { name: 'Mei Tanaka', notes: 'Email first.' } });
+
+    await pressButton('Edit');
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Email first.');
+  });
+
   test('a rename updates the list without downloading it again', async () => {
     const device = await createDevice((await createAccountWithClient()).account);
     const fetchSpy = jest.spyOn(device, 'fetch');

@@ -1,8 +1,10 @@
 import { endpoints } from '@repo/contracts';
 import { screen } from '@testing-library/react-native';
 import { pullToRefresh } from './support/agenda';
+import { waitUntilStored } from './support/device-events';
 import {
   closeAppAfterCaching,
+  createBooking,
   createDevice,
   createMeetingType,
   openTab,
@@ -72,6 +74,19 @@ test('the notes of a client who was opened before are readable offline', async (
   await pressButton(/^Mei Tanaka/);
 
   expect(await screen.findByText('Prefers mornings.')).toBeOnTheScreen();
+});
+
+test('a client’s upcoming booking is listed offline', async () => {
+  const account = await server.createAccount();
+  await createBooking(server, await createMeetingType(account), server.getNextMondayAt('10:00'));
+  const device = await renderApp({ account, path: '/clients' });
+  await screen.findByText('Mei Tanaka');
+  await waitUntilStored(device, 'meetingTypeName');
+  device.setOnline(false);
+
+  await pressButton(/^Mei Tanaka, Next/);
+
+  expect(await screen.findByLabelText(/^Consultation, .*10:00, Upcoming$/)).toBeOnTheScreen();
 });
 
 test('a 503 keeps the cached clients and offers a retry', async () => {

@@ -13,6 +13,7 @@ import { useNow } from '../../ui/use-now';
 import { useViewerTimeFormatter } from '../auth/current-user';
 import { describeDate, findForeignCity } from '../bookings/booking-labels';
 import { getFirstName } from '../bookings/participant-labels';
+import { useMeetingTypesQuery } from '../meeting-types/queries';
 import { SlotGrid } from './slot-picker-grid';
 import type { SlotSelection } from './use-slot-selection';
 
@@ -20,6 +21,8 @@ interface SlotPickerProps {
   selection: SlotSelection;
   /** Each slot also shows this person's local time, where it differs from the viewer's. */
   participant?: { name: string; timeZone: string };
+  /** The calendar ends at this meeting type's booking horizon. */
+  meetingTypeId: string;
 }
 
 function SlotSkeleton(): ReactNode {
@@ -45,7 +48,9 @@ function EmptyMonth({ selection, maxMonth }: { selection: SlotSelection; maxMont
           No free times in {formatDate(`${selection.month}-01`, 'monthYear')}
         </Text>
         <Text size="small" color="textMuted" isCentered>
-          Try another month, or open more hours under Availability.
+          {nextMonth <= maxMonth
+            ? 'Try another month, or open more hours under Availability.'
+            : 'Open more hours under Availability, or let this meeting type be booked further ahead.'}
         </Text>
       </Column>
       {nextMonth <= maxMonth && (
@@ -64,7 +69,7 @@ function DaySlots({
   participant,
   date,
   today,
-}: SlotPickerProps & { date: string; today: string }): ReactNode {
+}: Omit<SlotPickerProps, 'meetingTypeId'> & { date: string; today: string }): ReactNode {
   const viewer = useViewerTimeFormatter();
   const slots = selection.slotsByDate.get(date) ?? [];
   const participantTimeZone = participant?.timeZone ?? viewer.timeZone;
@@ -88,9 +93,12 @@ function DaySlots({
 }
 
 /** A month calendar above the free slots of the selected date, in the viewer's time zone. */
-export function SlotPicker({ selection, participant }: SlotPickerProps): ReactNode {
+export function SlotPicker({ selection, participant, meetingTypeId }: SlotPickerProps): ReactNode {
   const today = getLocalDate(useNow(), useViewerTimeFormatter().timeZone);
-  const maxMonth = getMonth(addDays(today, LIMITS.maxHorizonDays));
+  const meetingType = useMeetingTypesQuery().data?.items.find(({ id }) => id === meetingTypeId);
+  // No horizon applies to the booking of a poll or of a deleted type.
+  const horizonDays = meetingType && meetingType.kind !== 'poll' ? meetingType.horizonDays : LIMITS.maxHorizonDays;
+  const maxMonth = getMonth(addDays(today, horizonDays));
 
   function getDayState(date: string): DayState {
     if (date === selection.date) return 'selected';

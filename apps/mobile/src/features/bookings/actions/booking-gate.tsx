@@ -1,7 +1,6 @@
 import type { Booking } from '@repo/contracts';
 import type { ReactNode } from 'react';
-import { QueryView } from '../../../ui/query-view';
-import { ModalScreen } from '../../../ui/stack-screen';
+import { PendingModalScreen } from '../../../ui/pending-modal-screen';
 import { useBookingQuery } from '../queries';
 
 interface BookingGateProps {
@@ -12,10 +11,5 @@ interface BookingGateProps {
 /** Loads the booking of a modal. A failed refetch keeps `children` mounted, and with them the typed input. */
 export function BookingGate({ bookingId, children }: BookingGateProps): ReactNode {
   const query = useBookingQuery(bookingId);
-  if (query.data) return children(query.data);
-  return (
-    <ModalScreen>
-      <QueryView query={query}>{() => null}</QueryView>
-    </ModalScreen>
-  );
+  return query.data ? children(query.data) : <PendingModalScreen query={query} />;
 }

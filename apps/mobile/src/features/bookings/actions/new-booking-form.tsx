@@ -48,12 +48,19 @@ export function NewBookingForm({ meetingTypes, initialMeetingTypeId, initialClie
   }, initialClient);
   const { name = '', email, timeZone } = useWatch({ control: form.control });
 
+  function bookSlot(): void {
+    // The slots are a screen below the fields, so a toast repeats the message of an invalid one.
+    const message = form.findValidationMessage();
+    if (message) showToast({ kind: 'error', title: 'Not booked', message });
+    void form.submit();
+  }
+
   return (
     <ActionScreen
       title="New booking"
       mutation={createBooking}
       hasTypedInput={form.formState.isDirty || notes !== ''}
-      button={{ label: slot ? `Book ${startText}` : 'Pick a time', disabled: !slot, onPress: form.submit }}
+      button={{ label: slot ? `Book ${startText}` : 'Pick a time', disabled: !slot, onPress: bookSlot }}
       effect={
         name.trim() ? describeEmailRecipients([{ name, email: email?.trim() ?? null, status: 'accepted' }]) : undefined
       }
@@ -75,7 +82,11 @@ export function NewBookingForm({ meetingTypes, initialMeetingTypeId, initialClie
       </Section>
       <Section title="When" trailing={`times in ${getTimeZoneCity(viewer.timeZone)}`}>
         <Column gap="md">
-          <SlotPicker selection={selection} participant={{ name, timeZone: timeZone ?? viewer.timeZone }} />
+          <SlotPicker
+            selection={selection}
+            meetingTypeId={meetingTypeId}
+            participant={{ name, timeZone: timeZone ?? viewer.timeZone }}
+          />
         </Column>
       </Section>
       <Card>

@@ -2,6 +2,7 @@ import type { ClientSummary, MeetingType } from '@repo/contracts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../ui/empty-state';
+import { PendingModalScreen } from '../../../ui/pending-modal-screen';
 import { QueryView } from '../../../ui/query-view';
 import { ModalScreen } from '../../../ui/stack-screen';
 import { useCurrentUser } from '../../auth/current-user';
@@ -45,12 +46,7 @@ function MeetingTypeGate({ client }: { client?: ClientSummary }): ReactNode {
 
 function ClientGate({ clientId }: { clientId: string }): ReactNode {
   const query = useClientQuery(clientId);
-  if (query.data) return <MeetingTypeGate client={query.data} />;
-  return (
-    <ModalScreen title={TITLE}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </ModalScreen>
-  );
+  return query.data ? <MeetingTypeGate client={query.data} /> : <PendingModalScreen title={TITLE} query={query} />;
 }
 
 export function NewBookingScreen({ clientId }: { clientId?: string }): ReactNode {

@@ -23,11 +23,17 @@ interface ParticipantFieldsProps {
   isEligible?: (client: ClientSummary) => boolean;
 }
 
-function NewPersonFields({ form: { control, setFocus } }: ParticipantFieldsProps): ReactNode {
+function NewPersonFields({ form: { control, setFocus, clearErrors } }: ParticipantFieldsProps): ReactNode {
   const viewerTimeZone = useCurrentUser().timeZone;
   const { field: timeZoneField } = useController({ control, name: 'timeZone' });
   const { field: countryField } = useController({ control, name: 'phone.country' });
   const phoneNumber = useWatch({ control, name: 'phone.number' });
+
+  function changeCountry(countryCode: string): void {
+    countryField.onChange(countryCode);
+    clearErrors('phone.number');
+  }
+
   return (
     <Card>
       <FormTextField
@@ -61,7 +67,7 @@ function NewPersonFields({ form: { control, setFocus } }: ParticipantFieldsProps
         inputMode="tel"
       />
       {phoneNumber && !phoneNumber.includes('+') ? (
-        <PhoneCountryRow value={countryField.value} onChange={countryField.onChange} />
+        <PhoneCountryRow value={countryField.value} onChange={changeCountry} />
       ) : null}
       <TimeZoneRow value={timeZoneField.value ?? viewerTimeZone} onChange={timeZoneField.onChange} />
     </Card>

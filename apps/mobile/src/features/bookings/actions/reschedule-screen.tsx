@@ -42,7 +42,11 @@ export function RescheduleScreen({ booking }: { booking: Booking }): ReactNode {
       <Text size="small" color="textMuted" isCentered>
         Now {formatDateTime(currentStart)} · times in {getTimeZoneCity(timeZone)}
       </Text>
-      <SlotPicker selection={selection} participant={foreignParticipant ?? participants[0]} />
+      <SlotPicker
+        selection={selection}
+        meetingTypeId={booking.meetingTypeId}
+        participant={foreignParticipant ?? participants[0]}
+      />
     </ActionScreen>
   );
 }

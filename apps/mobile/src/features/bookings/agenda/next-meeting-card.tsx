@@ -47,7 +47,7 @@ function NextMeetingCard({ booking, now }: { booking: Booking; now: number }): R
           {primary}
         </Text>
         <Text size="small" color="textMuted" numberOfLines={2}>
-          {secondary} · {formatter.formatTimeRange(start, Date.parse(booking.end))}
+          {formatter.formatTimeRange(start, Date.parse(booking.end))} · {secondary}
         </Text>
       </Touchable>
       <LocationAction location={booking.location} hasIcon />

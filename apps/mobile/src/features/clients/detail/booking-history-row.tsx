@@ -2,6 +2,7 @@ import type { Booking } from '@repo/contracts';
 import { getLocalDate } from '@repo/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ColorBar } from '../../../ui/avatar';
 import { Badge, type Tone } from '../../../ui/badge';
 import { Column, Row } from '../../../ui/layout';
@@ -10,6 +11,9 @@ import { Text } from '../../../ui/text';
 import { useViewerTimeFormatter } from '../../auth/current-user';
 import { hasEnded } from '../../bookings/allowed-actions';
 import { formatBookingDuration } from '../../bookings/booking-labels';
+
+/** On a narrower screen a badge would squeeze the title, so its label joins the subtitle. */
+const MIN_BADGE_WIDTH = 360;
 
 interface BookingHistoryRowProps {
   booking: Booking;
@@ -29,8 +33,11 @@ export function BookingHistoryRow(props: BookingHistoryRowProps): ReactNode {
   const { formatDay, formatTime, formatDateTime, timeZone } = useViewerTimeFormatter();
   const start = Date.parse(booking.start);
   const year = getLocalDate(start, timeZone).slice(0, 4);
-  const duration = formatBookingDuration(booking);
   const badge = findBadge(props);
+  const { width, fontScale } = useWindowDimensions();
+  const fitsBadge = width / fontScale >= MIN_BADGE_WIDTH;
+  const isThisYear = getLocalDate(now, timeZone).startsWith(year);
+  const details = [!isThisYear && year, formatBookingDuration(booking), !fitsBadge && badge?.label];
   return (
     <ListRow
       isEmphasized
@@ -49,8 +56,8 @@ export function BookingHistoryRow(props: BookingHistoryRowProps): ReactNode {
         </Row>
       }
       title={booking.title}
-      subtitle={getLocalDate(now, timeZone).startsWith(year) ? duration : `${year} · ${duration}`}
-      trailing={badge ? <Badge {...badge} /> : null}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={badge && fitsBadge ? <Badge {...badge} /> : null}
       onPress={() => router.push(`/bookings/${booking.id}`)}
     />
   );

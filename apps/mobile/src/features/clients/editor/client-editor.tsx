@@ -6,10 +6,10 @@ import { runIfOnline } from '../../../api/online';
 import { useDeviceServices, type Confirmation } from '../../../device/device-services';
 import { Button } from '../../../ui/button';
 import { FormScreen } from '../../../ui/form-screen';
-import { QueryView } from '../../../ui/query-view';
-import { ModalScreen } from '../../../ui/stack-screen';
+import { PendingModalScreen } from '../../../ui/pending-modal-screen';
 import { SPACING } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { useHasFreshData } from '../../../ui/use-has-fresh-data';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { useCurrentUser } from '../../auth/current-user';
 import { openClient } from '../navigation';
@@ -97,10 +97,8 @@ function ClientEditor({ client }: { client: Client }): ReactNode {
 
 export function EditClientScreen({ clientId }: { clientId: string }): ReactNode {
   const query = useClientQuery(clientId);
-  if (query.data) return <ClientEditor client={query.data} />;
-  return (
-    <ModalScreen title="Edit client">
-      <QueryView query={query}>{() => null}</QueryView>
-    </ModalScreen>
-  );
+  // A save replaces every field, so the form must not start from an outdated copy.
+  const hasFreshData = useHasFreshData(query);
+  if (query.data && hasFreshData) return <ClientEditor client={query.data} />;
+  return <PendingModalScreen title="Edit client" query={query} />;
 }

@@ -7,7 +7,7 @@ import { FormTextField } from '../../../ui/form-fields';
 import { EMAIL_INPUT_PROPS } from '../../../ui/text-field';
 import { TimeZoneRow } from '../../../ui/time-zone-row';
 import type { SchemaForm } from '../../../ui/use-schema-form';
-import { ScopeSection } from '../scope-section';
+import { ClientScopeSection } from '../client-scope-section';
 import { PhoneCountryRow } from './phone-country-row';
 
 export type ClientFormValues = v.InferInput<typeof clientInputSchema>;
@@ -70,7 +70,7 @@ export function ClientFields({ form, isNew, isScopeLocked }: ClientFieldsProps):
         <TimeZoneRow value={timeZone.value} onChange={timeZone.onChange} />
         <FormTextField {...fieldProps} name="notes" label="Notes" placeholder="Clients never see these" multiline />
       </Card>
-      <ScopeSection value={scope.value ?? 'personal'} onChange={scope.onChange} disabled={isScopeLocked} />
+      <ClientScopeSection value={scope.value ?? 'personal'} onChange={scope.onChange} disabled={isScopeLocked} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { SelectionMark } from '../../../ui/selection-mark';
 import { ModalScreen } from '../../../ui/stack-screen';
 import { SearchField } from '../../../ui/text-field';
 import { SPACING } from '../../../ui/theme';
-import { ScopeSection } from '../scope-section';
+import { ClientScopeSection } from '../client-scope-section';
 import { getContactTitle } from './import-report';
 import type { ContactSelection } from './use-contact-import';
 
@@ -79,7 +79,7 @@ export function ContactPicker({ contacts, onImport }: ContactPickerProps): React
         <SearchField placeholder="Search contacts" value={search} onChangeText={setSearch} />
       </Column>
       <GroupedList
-        header={<ScopeSection value={scope} onChange={setScope} />}
+        header={<ClientScopeSection value={scope} onChange={setScope} />}
         groups={[{ key: 'contacts', title: 'On this phone', trailing: String(matches.length), items: matches }]}
         getItemKey={({ id }) => id}
         emptyState={
