@@ -36,6 +36,24 @@ describe('new booking', () => {
     expect(participants).toMatchObject([{ name: 'Mei Tanaka' }, { clientId: client.id }]);
   });
 
+  test('a retry after a lost response succeeds instead of conflicting with the first request', async () => {
+    const account = await server.createAccount();
+    await createMeetingType(account);
+    const device = await renderApp({ account, path: '/bookings/new' });
+    await typeText('Name', 'Tom Becker');
+    await selectNextMonday();
+    await pressButton('11:00', 'radio');
+    const { fetch } = device;
+    device.fetch = (url, init) => fetch(url, init).then(() => Promise.reject(new TypeError('Network request failed')));
+    await pressButton(/^Book /);
+    await screen.findByText('Can’t reach the server');
+    device.fetch = fetch;
+
+    await pressButton(/^Book /);
+
+    expect(await screen.findByText(/^Booked for/)).toBeOnTheScreen();
+  });
+
   test('a missing name is explained in a toast, since its field is out of view', async () => {
     const account = await server.createAccount();
     await createMeetingType(account);
@@ -117,6 +135,17 @@ test('a cancelled booking shows its reason and cannot be edited', async () => {
 
   expect(await screen.findByText('I’m ill')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|Reschedule)$/ })).toBeNull();
+});
+
+test('a write from a form that was opened online is refused while offline', async () => {
+  const { account, path } = await createBookedAccount();
+  const device = await renderApp({ account, path: `${path}/cancel` });
+  await screen.findByLabelText('Reason (optional)');
+  device.setOnline(false);
+
+  await pressButton('Cancel meeting');
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });
 
 test('a past booking is deleted after a confirmation', async () => {
