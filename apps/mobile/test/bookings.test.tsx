@@ -160,6 +160,15 @@ test('a past booking is deleted after a confirmation', async () => {
   expect((await account.send(endpoints.getBooking, { params: { id } })).status).toBe(404);
 });
 
+test('a failed email is announced above the details', async () => {
+  const { account, id, path } = await createBookedAccount();
+  await setBookingState(account, id, 'undelivered');
+
+  await renderApp({ account, path });
+
+  expect(await screen.findByText('1 email didn’t arrive. Resend from History below.')).toBeOnTheScreen();
+});
+
 test('Resend delivers an email that failed', async () => {
   const { account, id, path } = await createBookedAccount();
   await setBookingState(account, id, 'undelivered');

@@ -17,7 +17,7 @@ import { formatBookingDuration, formatBookingHeading, STATUS_BADGES } from '../b
 import { useBookingQuery } from '../queries';
 import { ActionTiles, openBookingModal } from './action-tiles';
 import { DeleteButton } from './delete-button';
-import { HistorySection } from './history-section';
+import { FailedEmailsBanner, HistorySection } from './history-section';
 import { HostsSection } from './hosts-section';
 import { ParticipantsSection } from './participants-section';
 import { TimeAndLocationCard } from './time-and-location-card';
@@ -58,6 +58,7 @@ function BookingSections({ booking, actions }: { booking: Booking; actions: Book
   return (
     <>
       <BookingHeading booking={booking} />
+      <FailedEmailsBanner booking={booking} />
       <TimeAndLocationCard booking={booking} isUpcoming={isUpcoming} />
       {isUpcoming && <ActionTiles bookingId={booking.id} hasFreeSeat={actions.includes('addParticipant')} />}
       <TextSection title="Reason for cancelling" text={booking.cancelReason} />

@@ -1,4 +1,5 @@
 import { endpoints, type Booking, type HistoryEntry } from '@repo/contracts';
+import { formatCount } from '@repo/time';
 import MailX from 'lucide-react-native/icons/mail-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,6 +29,14 @@ function FailedEmail({ bookingId, email }: { bookingId: string; email: EmailDeli
     onPress: () => resend.mutate({ params: { id: bookingId, emailId: email.id } }),
   };
   return <Banner tone="danger" icon={MailX} message={`Not delivered to ${email.recipientName}`} action={action} />;
+}
+
+/** For the top of the screen, because the history is usually out of view. */
+export function FailedEmailsBanner({ booking }: { booking: Booking }): ReactNode {
+  const failedCount = booking.history.flatMap(listFailedEmails).length;
+  if (failedCount === 0) return null;
+  const message = `${formatCount(failedCount, 'email')} didn’t arrive. Resend from History below.`;
+  return <Banner tone="danger" icon={MailX} message={message} />;
 }
 
 function HistoryRow({ bookingId, entry }: { bookingId: string; entry: HistoryEntry }): ReactNode {
