@@ -27,6 +27,14 @@ test('a wrong password is an error beside its field', async () => {
   expect(await screen.findByText('That email and password don’t match.')).toBeOnTheScreen();
 });
 
+test('a wrong code is an error beside its field', async () => {
+  await renderApp({ path: `/enter-code?purpose=sign_in&email=${server.createEmailAddress()}` });
+
+  await typeText('6-digit code', '123456');
+
+  expect(await screen.findByRole('alert', { name: 'That code is wrong or has expired.' })).toBeOnTheScreen();
+});
+
 test('an unreachable server is named on the sign-in screen', async () => {
   const device = await renderApp();
   device.fetch = () => Promise.reject(new TypeError('Network request failed'));

@@ -64,6 +64,16 @@ test('an invalid modal form shows a toast', async () => {
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
 });
 
+test('cancelling a changed form asks before it discards the change', async () => {
+  const device = await renderApp({ account: await server.createAccount(), path: '/settings' });
+  await pressButton(/^Nora Quist/);
+  await typeText('Name', 'Nora Berg');
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(device.state.confirmations).toMatchObject([{ title: 'Discard your changes?' }]));
+});
+
 test('the toast of a save stays after its modal has closed', async () => {
   await renderApp({ account: await server.createAccount(), path: '/settings' });
   await pressButton('Set a password');

@@ -8,7 +8,7 @@ import { Text, type TextProps } from './text';
 import { MIN_ROW_HEIGHT, SPACING, useTheme } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 
-export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
   /** The current value of a setting, shown at the end. */

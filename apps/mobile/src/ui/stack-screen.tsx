@@ -10,7 +10,7 @@ import { SPACING, useTheme } from './theme';
 import { ToastHost } from './toast-host';
 import { HasBottomBarContext } from './use-bottom-inset';
 
-export interface StackScreenProps {
+interface StackScreenProps {
   title?: string;
   /** Buttons at the end of the header. */
   actions?: ReactNode;

@@ -2,7 +2,7 @@ import { pushDataSchema } from '@repo/contracts';
 import * as v from 'valibot';
 import type { Resource } from '../../api/query-client';
 
-export interface PushTarget {
+interface PushTarget {
   /** The screen that a tap opens. */
   path: string;
   staleResources: Resource[];
