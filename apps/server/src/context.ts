@@ -1,5 +1,5 @@
 import AsyncLock from 'async-lock';
-import type { ClientSession, Db } from 'mongodb';
+import type { AnyBulkWriteOperation, ClientSession, Db } from 'mongodb';
 import type { Logger } from 'pino';
 import type { ErrorReporter } from './adapters/error-reporter';
 import type { FeedFetcher } from './adapters/feed-fetcher';
@@ -10,6 +10,7 @@ import type { WorkerPool } from './adapters/worker-pool';
 import type { Config } from './config';
 import { getCollections, type Collections } from './database/collections';
 import { createRateLimiters, type RateLimiters } from './http/rate-limits';
+import type { JobDocument } from './jobs/collections';
 import type { Actor } from './permissions';
 
 export interface Clock {
@@ -37,6 +38,8 @@ export interface Context extends Dependencies {
   hostQueue: AsyncLock;
   /** Set inside `runTransaction`. Pass it to every collection call that can run there. */
   session?: ClientSession;
+  /** Set inside `runTransaction`, which sends these writes to the outbox in one call before it commits. */
+  pendingJobWrites?: AnyBulkWriteOperation<JobDocument>[];
   /** Aborts at the deadline of the request or job. */
   signal?: AbortSignal;
 }

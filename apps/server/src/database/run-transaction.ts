@@ -12,7 +12,9 @@ export function runTransaction<Caller extends Context, Result>(
   return context.database.client.withSession((session) =>
     session.withTransaction(async () => {
       context.signal?.throwIfAborted();
-      const result = await operation({ ...context, session });
+      const pendingJobWrites: Context['pendingJobWrites'] = [];
+      const result = await operation({ ...context, session, pendingJobWrites });
+      if (pendingJobWrites.length > 0) await context.collections.jobs.bulkWrite(pendingJobWrites, { session });
       context.signal?.throwIfAborted();
       return result;
     }),

@@ -1,5 +1,7 @@
+import type { AnyBulkWriteOperation } from 'mongodb';
 import type { Context } from '../context';
 import { createId } from '../database/create-id';
+import type { JobDocument } from './collections';
 
 /** A job runs at least once, so `run` must tolerate a repeat. */
 export interface JobDefinition<Payload> {
@@ -15,16 +17,25 @@ export interface JobDefinition<Payload> {
 /** Ends a job without further attempts. */
 export class PermanentJobError extends Error {}
 
-/** Writes a job to the outbox, atomically with the caller's transaction. A job with the same `id` is replaced. */
-export async function enqueueJob<Payload>(
-  { collections, session, clock }: Context,
-  { type }: JobDefinition<Payload>,
-  payload: Payload,
-  { id = createId(), runAt = clock.getNow() }: { id?: string; runAt?: Date } = {},
+async function writeJob(
+  { collections, pendingJobWrites }: Context,
+  write: AnyBulkWriteOperation<JobDocument>,
 ): Promise<void> {
-  await collections.jobs.replaceOne({ _id: id }, { type, payload, runAt, attemptCount: 0 }, { upsert: true, session });
+  if (pendingJobWrites) pendingJobWrites.push(write);
+  else await collections.jobs.bulkWrite([write]);
 }
 
-export async function deleteJob({ collections, session }: Context, id: string): Promise<void> {
-  await collections.jobs.deleteOne({ _id: id }, { session });
+/** Writes a job to the outbox, atomically with the caller's transaction. A job with the same `id` is replaced. */
+export function enqueueJob<Payload>(
+  context: Context,
+  { type }: JobDefinition<Payload>,
+  payload: Payload,
+  { id = createId(), runAt = context.clock.getNow() }: { id?: string; runAt?: Date } = {},
+): Promise<void> {
+  const replacement = { type, payload, runAt, attemptCount: 0 };
+  return writeJob(context, { replaceOne: { filter: { _id: id }, replacement, upsert: true } });
+}
+
+export function deleteJob(context: Context, id: string): Promise<void> {
+  return writeJob(context, { deleteOne: { filter: { _id: id } } });
 }

@@ -100,6 +100,17 @@ test('a host cannot move one group booking onto another', async () => {
   expect((await sendReschedule(host, id, '14:00')).body.error.code).toBe('slot_unavailable');
 });
 
+test('an upcoming booking shows its type’s current limit', async () => {
+  const { host, meetingType, id } = await createBookedHost(server, GROUP_SETTINGS);
+
+  await host.call(endpoints.updateMeetingType, {
+    params: { id: meetingType.id },
+    body: { ...GROUP_SETTINGS, durationMin: 60, maxParticipants: 8 },
+  });
+
+  expect((await getBooking(host, id)).maxParticipants).toBe(8);
+});
+
 test('lowering the limit removes nobody and closes the slot', async () => {
   const { host, meetingType, id } = await createBookedHost(server, { ...GROUP_SETTINGS, dailyHours: '10:00-11:00' });
   await createBooking(server, meetingType, buildStart('10:00'), TOM);

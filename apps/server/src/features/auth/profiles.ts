@@ -20,10 +20,14 @@ export async function findProfile({ collections }: Context, profileId: string): 
   return undefined;
 }
 
-/** Also finds a profile by a former handle. */
+/** Also resolves a former handle. */
+export async function findProfileId({ collections }: Context, handle: string): Promise<string | undefined> {
+  return (await collections.handles.findOne({ _id: handle.toLowerCase() }))?.profileId;
+}
+
 export async function findProfileByHandle(context: Context, handle: string): Promise<Profile | undefined> {
-  const reservation = await context.collections.handles.findOne({ _id: handle.toLowerCase() });
-  return reservation ? findProfile(context, reservation.profileId) : undefined;
+  const profileId = await findProfileId(context, handle);
+  return profileId ? findProfile(context, profileId) : undefined;
 }
 
 export function buildProfileUrl({ config }: Context, handle: string): string {

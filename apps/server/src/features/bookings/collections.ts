@@ -68,15 +68,22 @@ export interface IdempotencyKeyDocument {
   expiresAt: Date;
 }
 
+// Queries name these in a `hint`, where the planner would otherwise choose a slower index or plan on every call.
+export const HOST_CALENDAR_INDEX = { hostIds: 1, start: 1 };
+export const HOST_LIST_INDEX = { hostIds: 1, orgId: 1, status: 1, start: 1, _id: 1 };
+export const OWNER_LIST_INDEX = { ownerId: 1, orgId: 1, status: 1, start: 1, _id: 1 };
+export const SEARCH_INDEX = { orgId: 1, searchPrefixes: 1, status: 1, start: 1, _id: 1 };
+export const CLIENT_INDEX = { 'participants.clientId': 1, start: 1, _id: 1 };
+
 export const INDEXES: Record<'bookings' | 'hostLocks' | 'idempotencyKeys', IndexDescription[]> = {
   bookings: [
-    { key: { hostIds: 1, start: 1 } },
-    { key: { hostIds: 1, orgId: 1, status: 1, start: 1, _id: 1 } },
-    { key: { ownerId: 1, orgId: 1, status: 1, start: 1, _id: 1 } },
+    { key: HOST_CALENDAR_INDEX },
+    { key: HOST_LIST_INDEX },
+    { key: OWNER_LIST_INDEX },
     { key: { orgId: 1, status: 1, start: 1, _id: 1 } },
     { key: { meetingTypeId: 1, start: 1 } },
-    { key: { orgId: 1, searchPrefixes: 1, status: 1, start: 1, _id: 1 } },
-    { key: { 'participants.clientId': 1, start: 1, _id: 1 } },
+    { key: SEARCH_INDEX },
+    { key: CLIENT_INDEX },
     { key: { 'participants.id': 1 } },
     { key: { 'formerParticipants.id': 1 }, sparse: true },
   ],

@@ -12,7 +12,10 @@ export async function loadVisibleBooking(
   bookingId: string,
 ): Promise<BookingDocument> {
   return requireFound(
-    await collections.bookings.findOne({ _id: bookingId, ...buildHostVisibilityFilter(actor) }, { session }),
+    await collections.bookings.findOne(
+      { _id: bookingId, ...buildHostVisibilityFilter(actor) },
+      { session, hint: '_id_' },
+    ),
     'booking',
   );
 }

@@ -7,7 +7,7 @@ import type { MeetingTypeDocument } from '../meeting-types/collections';
 import type { FreeSlot } from '../slots/list-free-slots';
 import type { BookingActor, BookingDocument } from './collections';
 import { listNoticesForEveryone } from './emails/notice-requests';
-import { recordBookingEvent } from './record-booking-event';
+import { announceBookingEvent } from './record-booking-event';
 import { scheduleReminders } from './reminders';
 import { buildSearchPrefixes } from './search-prefixes';
 
@@ -77,12 +77,9 @@ export async function insertBooking(
     searchPrefixes: buildSearchPrefixes({ title: name, meetingTypeName: name, participants }),
     createdAt: transaction.clock.getNow(),
   };
-  await transaction.collections.bookings.insertOne(booking, { session: transaction.session });
-  await recordBookingEvent(transaction, booking, {
-    action: 'created',
-    by,
-    notices: listNoticesForEveryone('confirmed', booking),
-  });
+  const notices = listNoticesForEveryone('confirmed', booking);
+  const history = [await announceBookingEvent(transaction, booking, { action: 'created', by, notices })];
+  await transaction.collections.bookings.insertOne({ ...booking, history }, { session: transaction.session });
   await scheduleReminders(transaction, booking);
   return booking._id;
 }

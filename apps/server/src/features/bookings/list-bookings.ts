@@ -3,8 +3,8 @@ import { MINUTE_MS } from '@repo/time';
 import type { Filter } from 'mongodb';
 import type { UserContext } from '../../context';
 import { buildHostVisibilityFilter } from '../../permissions';
-import { buildSearchFilter } from './build-search-filter';
 import { ACTIVE_STATUS_FILTER, type BookingDocument } from './collections';
+import { planSearch, type BookingQuery } from './plan-search';
 import { presentBookings } from './present-bookings';
 
 const PAGE_SIZE = 50;
@@ -31,25 +31,51 @@ function buildCursorFilter(cursor: string, isAscending: boolean): Filter<Booking
     : { start: { $lte: start }, $nor: [{ start, _id: { $gte: id } }] };
 }
 
+/** Returns the queries whose results together hold the visible bookings that meet `conditions`. */
+async function planQueries(
+  context: UserContext,
+  conditions: Filter<BookingDocument>[],
+  { search, hostId }: BookingListQuery,
+): Promise<BookingQuery[]> {
+  const scopes = buildHostVisibilityFilter(context.actor).$or;
+  const addConditions = (filter: Filter<BookingDocument>): Filter<BookingDocument> => ({
+    $and: [filter, ...conditions],
+  });
+  // With the conditions inside each $or branch, MongoDB merges sorted index scans instead of sorting in memory.
+  if (!search) return [{ filter: { $or: scopes.map(addConditions) } }];
+  const searches = await Promise.all(
+    scopes.map((scope) => planSearch(context, { ...(hostId && { hostIds: hostId }), ...scope }, search)),
+  );
+  return searches.map(({ filter, hint }) => ({ filter: addConditions(filter), hint }));
+}
+
+function compareBookings(first: BookingDocument, second: BookingDocument): number {
+  return first.start.getTime() - second.start.getTime() || (first._id < second._id ? -1 : 1);
+}
+
 export async function listBookings(
   context: UserContext,
-  { filter, cursor, search, hostId, clientId }: BookingListQuery,
+  query: BookingListQuery,
 ): Promise<{ items: Booking[]; nextCursor: string | null }> {
+  const { filter, cursor, hostId, clientId } = query;
   const isAscending = filter === 'upcoming' && !clientId;
   const direction = isAscending ? 1 : -1;
   const conditions = [
     clientId ? { 'participants.clientId': clientId } : buildStatusFilter(filter, context.clock.getNow()),
     buildCursorFilter(cursor, isAscending),
-    await buildSearchFilter(context, search),
     hostId ? { hostIds: hostId } : {},
   ];
-  // With the conditions inside each $or branch, MongoDB merges sorted index scans instead of sorting in memory.
-  const branches = buildHostVisibilityFilter(context.actor).$or.map((branch) => ({ $and: [branch, ...conditions] }));
-  const bookings = await context.collections.bookings
-    .find({ $or: branches }, { projection: { searchPrefixes: 0 } })
-    .sort({ start: direction, _id: direction })
-    .limit(PAGE_SIZE + 1)
-    .toArray();
+  const options = {
+    sort: { start: direction, _id: direction },
+    limit: PAGE_SIZE + 1,
+    projection: { searchPrefixes: 0 },
+  } as const;
+  const queries = await planQueries(context, conditions, query);
+  const results = await Promise.all(
+    queries.map(({ filter, hint }) => context.collections.bookings.find(filter, { ...options, hint }).toArray()),
+  );
+  const bookingsById = new Map(results.flat().map((booking) => [booking._id, booking]));
+  const bookings = [...bookingsById.values()].sort((first, second) => direction * compareBookings(first, second));
 
   const page = bookings.slice(0, PAGE_SIZE);
   const last = page.at(-1);

@@ -1,5 +1,6 @@
 import type { Booking } from '@repo/contracts';
 import type { Context } from '../../context';
+import { runReads } from '../../database/run-reads';
 import { loadUsers, presentHost, type UsersById } from '../auth/profiles';
 import type { BookingActor, BookingDocument } from './collections';
 
@@ -15,24 +16,50 @@ function getActorName(usersById: UsersById, actor: BookingActor): string {
 interface RelatedRecords {
   usersById: UsersById;
   phonesByClientId: Map<string, string | null>;
+  seatLimitsByTypeId: Map<string, number>;
 }
 
-async function loadRelatedRecords(context: Context, bookings: BookingDocument[]): Promise<RelatedRecords> {
-  const { collections, session } = context;
+async function loadPhones(
+  { collections, session }: Context,
+  bookings: BookingDocument[],
+): Promise<RelatedRecords['phonesByClientId']> {
   const clientIds = bookings.flatMap(({ participants }) => participants.map(({ clientId }) => clientId));
   const clients = await collections.clients
     .find({ _id: { $in: clientIds } }, { session, projection: { phoneE164: 1 } })
     .toArray();
-  return {
-    usersById: await loadUsers(context, bookings.flatMap(listUserIds)),
-    phonesByClientId: new Map(clients.map(({ _id, phoneE164 }) => [_id, phoneE164])),
-  };
+  return new Map(clients.map(({ _id, phoneE164 }) => [_id, phoneE164]));
 }
 
-function convertBooking(booking: BookingDocument, { usersById, phonesByClientId }: RelatedRecords, now: Date): Booking {
+async function loadSeatLimits(
+  { collections, session }: Context,
+  bookings: BookingDocument[],
+): Promise<RelatedRecords['seatLimitsByTypeId']> {
+  const typeIds = bookings.filter(({ kind }) => kind === 'group').map(({ meetingTypeId }) => meetingTypeId);
+  if (typeIds.length === 0) return new Map();
+  const meetingTypes = await collections.meetingTypes.find({ _id: { $in: typeIds } }, { session }).toArray();
+  return new Map(meetingTypes.map(({ _id, maxParticipants }) => [_id, maxParticipants]));
+}
+
+async function loadRelatedRecords(context: Context, bookings: BookingDocument[]): Promise<RelatedRecords> {
+  const [usersById, phonesByClientId, seatLimitsByTypeId] = await runReads(context, [
+    () => loadUsers(context, bookings.flatMap(listUserIds)),
+    () => loadPhones(context, bookings),
+    () => loadSeatLimits(context, bookings),
+  ]);
+  return { usersById, phonesByClientId, seatLimitsByTypeId };
+}
+
+function convertBooking(
+  booking: BookingDocument,
+  { usersById, phonesByClientId, seatLimitsByTypeId }: RelatedRecords,
+  now: Date,
+): Booking {
+  // Until a group meets, its type's current limit applies.
+  const currentSeatLimit = booking.end > now ? seatLimitsByTypeId.get(booking.meetingTypeId) : undefined;
   return {
     ...booking,
     id: booking._id,
+    maxParticipants: currentSeatLimit ?? booking.maxParticipants,
     hosts: booking.hostIds.map((hostId) => presentHost(usersById, hostId)),
     start: booking.start.toISOString(),
     end: booking.end.toISOString(),

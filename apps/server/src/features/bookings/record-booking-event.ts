@@ -42,30 +42,41 @@ async function enqueueEventPush(
   });
 }
 
-/** Appends `event` to the history of `booking`, which is already saved, and enqueues its emails and push. */
-export async function recordBookingEvent(
+/** Enqueues the emails and the push of `event`, and returns its history entry, which the caller must save. */
+export async function announceBookingEvent(
   transaction: Context,
   booking: BookingDocument,
   event: BookingEvent,
-): Promise<void> {
-  const { collections, session, clock } = transaction;
+): Promise<HistoryEntryDocument> {
   const emails: EmailDeliveryDocument[] = [];
   for (const { recipient, notice } of await buildNotices(transaction, booking, event)) {
     const deliveryId = createId();
     emails.push({ id: deliveryId, recipient, status: 'pending' });
     await enqueueJob(transaction, sendBookingEmailJob, { deliveryId, notice });
   }
-
+  await enqueueEventPush(transaction, booking, event);
   const { action, by, fromStart, participant } = event;
-  const entry = {
+  return {
     id: createId(),
-    at: clock.getNow(),
+    at: transaction.clock.getNow(),
     by,
     action,
     fromStart,
     participantName: participant?.name,
     emails,
   };
-  await collections.bookings.updateOne({ _id: booking._id }, { $push: { history: entry } }, { session });
-  await enqueueEventPush(transaction, booking, event);
+}
+
+/** Announces and saves an event that changes nothing else in `booking`. */
+export async function recordBookingEvent(
+  transaction: Context,
+  booking: BookingDocument,
+  event: BookingEvent,
+): Promise<void> {
+  const entry = await announceBookingEvent(transaction, booking, event);
+  await transaction.collections.bookings.updateOne(
+    { _id: booking._id },
+    { $push: { history: entry } },
+    { session: transaction.session },
+  );
 }

@@ -88,10 +88,12 @@ async function commitReservation(transaction: Context, reservation: SlotReservat
 export function reserveSlot(context: Context, reservation: SlotReservation): Promise<string> {
   // An open transaction may hold a host lock that the head of the queue waits for, so it must not join the queue.
   if (context.session) return commitReservation(context, reservation);
-  return runInHostQueue(context, reservation.criteria.hostIds, async () => {
-    // Refuses a taken slot without the cost of a transaction. A repeat still runs one, because only its commit
-    // proves that a majority of the replica set has the first result.
-    await checkReservation(context, reservation);
+  const { hostIds } = reservation.criteria;
+  const isContended = hostIds.some((hostId) => context.hostQueue.isBusy(hostId));
+  return runInHostQueue(context, hostIds, async () => {
+    // Under contention, refuses a taken slot without the cost of a transaction. A repeat still runs one, because
+    // only its commit proves that a majority of the replica set has the first result.
+    if (isContended) await checkReservation(context, reservation);
     return runTransaction(context, (transaction) => commitReservation(transaction, reservation));
   });
 }

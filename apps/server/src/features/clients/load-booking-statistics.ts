@@ -1,9 +1,6 @@
 import type { UserContext } from '../../context';
 import { buildHostVisibilityFilter } from '../../permissions';
-import { ACTIVE_STATUS_FILTER } from '../bookings/collections';
-
-/** Without this hint, the planner can choose an index of the visibility filter and scan all of a host's bookings. */
-const CLIENT_INDEX = { 'participants.clientId': 1, start: 1, _id: 1 };
+import { ACTIVE_STATUS_FILTER, CLIENT_INDEX } from '../bookings/collections';
 
 export interface BookingStatistics {
   /** The client's id. */

@@ -1,8 +1,8 @@
 import type { Interval } from '@repo/scheduling';
 import type { Context } from '../../context';
-import { ApiError } from '../../http/api-error';
+import { ApiError, requireFound } from '../../http/api-error';
 import { areTokensEqual } from '../../tokens';
-import { findProfileByHandle, type Profile } from '../auth/profiles';
+import { findProfile, findProfileId, type Profile } from '../auth/profiles';
 import type { MeetingTypeDocument } from './collections';
 
 /** A meeting type as an invitee reached it: by handle and slug, or through a share link. */
@@ -21,18 +21,33 @@ export interface PublishedMeetingType {
   hostNames?: string;
 }
 
+interface MeetingTypeAddress {
+  handle: string;
+  slug: string;
+  token?: string;
+}
+
 /** An unknown type, an inactive one and a secret one without its token all give the same error. */
-export async function loadPublishedMeetingType(
+export async function loadMeetingTypeByAddress(
   context: Context,
-  { handle, slug, token = '' }: { handle: string; slug: string; token?: string },
-): Promise<PublishedMeetingType> {
-  const profile = await findProfileByHandle(context, handle);
+  { handle, slug, token = '' }: MeetingTypeAddress,
+): Promise<MeetingTypeDocument> {
+  const profileId = await findProfileId(context, handle);
   const meetingType =
-    profile &&
-    (await context.collections.meetingTypes.findOne({ profileId: profile.id, slug: slug.toLowerCase(), active: true }));
+    profileId &&
+    (await context.collections.meetingTypes.findOne({ profileId, slug: slug.toLowerCase(), active: true }));
   if (!meetingType || (meetingType.secretToken !== null && !areTokensEqual(meetingType.secretToken, token))) {
     throw new ApiError('not_found', 'meeting type not found');
   }
+  return meetingType;
+}
+
+export async function loadPublishedMeetingType(
+  context: Context,
+  address: MeetingTypeAddress,
+): Promise<PublishedMeetingType> {
+  const meetingType = await loadMeetingTypeByAddress(context, address);
+  const profile = requireFound(await findProfile(context, meetingType.profileId), 'meeting type');
   return {
     meetingType,
     profile,

@@ -2,7 +2,8 @@ import { countTakenSeats, LIMITS } from '@repo/contracts';
 import type { Buffers, Interval, SlotInput } from '@repo/scheduling';
 import { MINUTE_MS } from '@repo/time';
 import type { Context } from '../../context';
-import { ACTIVE_STATUS_FILTER, type BookingDocument } from '../bookings/collections';
+import { runReads } from '../../database/run-reads';
+import { ACTIVE_STATUS_FILTER, HOST_CALENDAR_INDEX, type BookingDocument } from '../bookings/collections';
 import { addHolidayDates } from '../schedules/add-holiday-dates';
 import type { ScheduleDocument } from '../schedules/collections';
 import type { SlotCriteria } from './slot-criteria';
@@ -23,6 +24,9 @@ export interface HostCalendar extends SlotInput {
 /** The largest distance between the starts of two meetings that conflict. */
 const CONFLICT_MARGIN_MS = (LIMITS.maxDurationMin + LIMITS.maxBufferMin) * MINUTE_MS;
 
+/** The default first batch of 101 documents would cost a second round trip. */
+const BATCH_SIZE = 10_000;
+
 const BOOKING_PROJECTION = { start: 1, end: 1, bufferBeforeMin: 1, bufferAfterMin: 1, meetingTypeId: 1, hostIds: 1 };
 
 async function loadBookings(
@@ -36,7 +40,10 @@ async function loadBookings(
   const branches = [{ hostIds: { $in: hostIds } }, ...(groupTypeId ? [{ meetingTypeId: groupTypeId }] : [])];
   const activeInRange = { start: { $gte: from, $lt: to }, status: ACTIVE_STATUS_FILTER };
   const storedBookings = await collections.bookings
-    .find({ $or: branches.map((branch) => ({ ...branch, ...activeInRange })) }, { session })
+    .find(
+      { $or: branches.map((branch) => ({ ...branch, ...activeInRange })) },
+      { session, batchSize: BATCH_SIZE, hint: groupTypeId ? undefined : HOST_CALENDAR_INDEX },
+    )
     .project<Pick<BookingDocument, '_id' | keyof typeof BOOKING_PROJECTION> & Partial<BookingDocument>>(projection)
     .toArray();
   const plannedIds = new Set(plannedBookings.map(({ _id }) => _id));
@@ -63,7 +70,7 @@ async function loadBusyBlocks(
   const busyBlocks = await collections.busyBlocks
     .find(
       { userId: { $in: hostIds }, start: { $lt: to }, end: { $gt: from } },
-      { session, projection: { _id: 0, userId: 1, start: 1, end: 1 } },
+      { session, batchSize: BATCH_SIZE, projection: { _id: 0, userId: 1, start: 1, end: 1 } },
     )
     .toArray();
   return busyBlocks.map(({ userId, start, end }) => ({ userId, start: start.getTime(), end: end.getTime() }));
@@ -85,9 +92,11 @@ export async function loadHostCalendars(
 ): Promise<HostCalendar[]> {
   const from = new Date(queryInterval.start - CONFLICT_MARGIN_MS);
   const to = new Date(queryInterval.end + CONFLICT_MARGIN_MS);
-  const schedules = await loadSchedules(context, criteria);
-  const bookings = await loadBookings(context, criteria, from, to);
-  const busyBlocks = await loadBusyBlocks(context, criteria.hostIds, from, to);
+  const [schedules, bookings, busyBlocks] = await runReads(context, [
+    () => loadSchedules(context, criteria),
+    () => loadBookings(context, criteria, from, to),
+    () => loadBusyBlocks(context, criteria.hostIds, from, to),
+  ]);
 
   const hostGroups =
     criteria.hostMode === 'round_robin' ? criteria.hostIds.map((hostId) => [hostId]) : [criteria.hostIds];

@@ -1,0 +1,51 @@
+import type { Document, Filter } from 'mongodb';
+import type { Context } from '../../context';
+import { HOST_LIST_INDEX, OWNER_LIST_INDEX, SEARCH_INDEX, type BookingDocument } from './collections';
+import { splitSearchWords } from './search-prefixes';
+
+/** Counting stops here, since a word with this many matches is not selective. */
+const MATCH_COUNT_LIMIT = 1000;
+
+interface SearchScope {
+  orgId: string | null;
+  ownerId?: string;
+  hostIds?: string;
+}
+
+export interface BookingQuery {
+  filter: Filter<BookingDocument>;
+  hint?: Document;
+}
+
+/** With only common words, one person's bookings are fewer to scan than the matches in the whole scope. */
+function chooseIndex({ hostIds, ownerId }: SearchScope, matchCount: number): Document {
+  if (matchCount < MATCH_COUNT_LIMIT) return SEARCH_INDEX;
+  if (hostIds) return HOST_LIST_INDEX;
+  return ownerId ? OWNER_LIST_INDEX : SEARCH_INDEX;
+}
+
+/**
+ * Matches the bookings of `scope` in which each word of `search` begins a word. A search without a word matches none.
+ * The index is chosen here, because MongoDB caches one plan for all words, however common they are.
+ */
+export async function planSearch({ collections }: Context, scope: SearchScope, search: string): Promise<BookingQuery> {
+  const words = [...new Set(splitSearchWords(search))];
+  const matchCounts = await Promise.all(
+    words.map((word) =>
+      collections.bookings.countDocuments(
+        { orgId: scope.orgId, searchPrefixes: word },
+        { limit: MATCH_COUNT_LIMIT, hint: SEARCH_INDEX },
+      ),
+    ),
+  );
+  const lowestCount = words.length > 0 ? Math.min(...matchCounts) : 0;
+  return {
+    // With $all, MongoDB scans the index for an arbitrary word. $expr keeps the other words out of the index bounds.
+    filter: {
+      ...scope,
+      searchPrefixes: words[matchCounts.indexOf(lowestCount)] ?? '',
+      $expr: { $setIsSubset: [words, { $ifNull: ['$searchPrefixes', []] }] },
+    },
+    hint: chooseIndex(scope, lowestCount),
+  };
+}
