@@ -8,6 +8,7 @@ import type { Mailer } from './adapters/mailer';
 import type { PushSender } from './adapters/push-sender';
 import type { WorkerPool } from './adapters/worker-pool';
 import type { Config } from './config';
+import { createReadCoalescer, type CoalesceRead } from './database/coalesce-reads';
 import { getCollections, type Collections } from './database/collections';
 import { createRateLimiters, type RateLimiters } from './http/rate-limits';
 import type { JobDocument } from './jobs/collections';
@@ -36,6 +37,7 @@ export interface Context extends Dependencies {
   collections: Collections;
   rateLimiters: RateLimiters;
   hostQueue: AsyncLock;
+  coalesceRead: CoalesceRead;
   /** Set inside `runTransaction`. Pass it to every collection call that can run there. */
   session?: ClientSession;
   /** Set inside `runTransaction`, which sends these writes to the outbox in one call before it commits. */
@@ -60,5 +62,6 @@ export function createContext(dependencies: Dependencies): Context {
     collections: getCollections(dependencies.database),
     rateLimiters: createRateLimiters(dependencies),
     hostQueue: new AsyncLock({ maxPending: Infinity }),
+    coalesceRead: createReadCoalescer(),
   };
 }
