@@ -76,7 +76,7 @@ export function LinkSection({ control, meetingType }: EditorSectionProps): React
           control={control}
           name="secret"
           label="Secret"
-          subtitle={`Only people with the secret link can ${isPoll ? 'vote' : 'book'}`}
+          subtitle={`Only people with the link can ${isPoll ? 'vote' : 'book'}`}
         />
         {secret && meetingType?.secret && <RegenerateLinkRow meetingType={meetingType} />}
         <FormSwitchRow

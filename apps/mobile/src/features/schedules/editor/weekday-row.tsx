@@ -2,7 +2,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useDeviceServices } from '../../../device/device-services';
 import { useTimeFormatter } from '../../../device/use-time-formatter';
 import { IconButton } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
@@ -14,11 +13,14 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { formatHours } from '../schedule-labels';
 import { findNextRange, findRangesError, sortRanges, type TimeRange } from '../time-ranges';
 
-/** Tells whether a range fits between the day's name and its buttons. */
-function useHasInlineSpace(): boolean {
+/** The width of the screen's padding, the switch, the day's name and the buttons. */
+const RESERVED_WIDTH = 250;
+const AVERAGE_CHARACTER_WIDTH = 8;
+
+/** Tells whether a chip with each of `labels` fits between the day's name and its buttons. */
+function useHasInlineSpace(labels: string[]): boolean {
   const { width, fontScale } = useWindowDimensions();
-  const { uses24HourClock } = useDeviceServices().getLocale();
-  return width / fontScale >= (uses24HourClock ? 360 : 390);
+  return labels.every((label) => RESERVED_WIDTH + label.length * AVERAGE_CHARACTER_WIDTH <= width / fontScale);
 }
 
 interface WeekdayRowProps {
@@ -33,7 +35,8 @@ interface WeekdayRowProps {
 
 export function WeekdayRow({ weekday, ranges, usualRanges, onChange, onEdit, onCopy }: WeekdayRowProps): ReactNode {
   const formatter = useTimeFormatter();
-  const hasInlineSpace = useHasInlineSpace();
+  const rangeLabels = ranges.map((range) => formatHours(range, formatter));
+  const hasInlineSpace = useHasInlineSpace(rangeLabels);
   const [rangesBeforeClosing, setRangesBeforeClosing] = useState<TimeRange[]>();
   const dayName = formatter.formatWeekday(weekday, 'weekday');
   const nextRange = findNextRange(ranges);
@@ -46,13 +49,8 @@ export function WeekdayRow({ weekday, ranges, usualRanges, onChange, onEdit, onC
 
   const chips = isOpen && (
     <Row gap="sm" isWrapping>
-      {ranges.map((range, rangeIndex) => (
-        <Chip
-          key={rangeIndex}
-          label={formatHours(range, formatter)}
-          aria-label={`${dayName}, ${formatHours(range, formatter)}`}
-          onPress={onEdit}
-        />
+      {rangeLabels.map((label, rangeIndex) => (
+        <Chip key={rangeIndex} label={label} aria-label={`${dayName}, ${label}`} onPress={onEdit} />
       ))}
     </Row>
   );
