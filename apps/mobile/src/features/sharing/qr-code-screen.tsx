@@ -22,7 +22,8 @@ import { exportPng, QrCode } from './qr-code';
 import { useExclusiveAction } from './use-exclusive-action';
 
 const MAX_CODE_SIZE = 340;
-const MIN_WINDOW_HEIGHT_FOR_AVATAR = 700;
+/** Below this window height, the heading shrinks so that the whole code stays in view. */
+const COMPACT_HEIGHT_THRESHOLD = 700;
 
 interface QrCodeParams {
   url?: string;
@@ -44,6 +45,7 @@ function LinkQrCode({
   const [isPhotoAccessDenied, setIsPhotoAccessDenied] = useState(false);
   const svgRef = useRef<Svg>(null);
   const { width, height } = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT_THRESHOLD;
   const fileName = `${createSlug(title) || 'booking'}-qr-code.png`;
 
   async function saveImage(): Promise<void> {
@@ -90,13 +92,13 @@ function LinkQrCode({
   return (
     <ModalScreen closeLabel="Close" bottomBar={bottomBar}>
       <ScrollView contentContainerStyle={styles.content}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_AVATAR && <Avatar name={avatarName ?? displayName} size={56} />}
-        <Column gap="xs">
-          <Text role="heading" size="title" isCentered numberOfLines={3}>
+        {!isCompact && <Avatar name={avatarName ?? displayName} size={56} />}
+        <Column gap="xs" style={styles.heading}>
+          <Text role="heading" size="title" isCentered numberOfLines={isCompact ? 2 : 3}>
             {title}
           </Text>
           {subtitle ? (
-            <Text color="textMuted" isCentered numberOfLines={2}>
+            <Text color="textMuted" isCentered numberOfLines={isCompact ? 1 : 2}>
               {subtitle}
             </Text>
           ) : null}
@@ -125,5 +127,6 @@ export function QrCodeScreen({ url = '', ...texts }: QrCodeParams): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, padding: SPACING.lg },
+  heading: { alignSelf: 'stretch' },
   button: { flex: 1 },
 });

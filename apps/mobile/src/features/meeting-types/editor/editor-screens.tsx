@@ -1,7 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { QueryView } from '../../../ui/query-view';
-import { ModalScreen } from '../../../ui/stack-screen';
+import { PendingModalScreen } from '../../../ui/pending-modal-screen';
 import { useHasFreshData } from '../../../ui/use-has-fresh-data';
 import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
@@ -10,21 +8,12 @@ import { ReadOnlySettingsScreen } from '../read-only-settings-screen';
 import { MeetingTypeEditor } from './meeting-type-editor';
 import { buildNewFormValues, buildSavedFormValues } from './meeting-type-form';
 
-/** Shows the loading, offline or error state of `query`, whatever its cached data. */
-function PendingEditorScreen({ title, query }: { title: string; query: UseQueryResult }): ReactNode {
-  return (
-    <ModalScreen title={title}>
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
-    </ModalScreen>
-  );
-}
-
 export function NewMeetingTypeScreen(): ReactNode {
   const title = 'New meeting type';
   const user = useCurrentUser();
   const now = useNow();
   const query = useMeetingTypesQuery();
-  if (!query.data) return <PendingEditorScreen title={title} query={query} />;
+  if (!query.data) return <PendingModalScreen title={title} query={query} />;
   return <MeetingTypeEditor title={title} defaultValues={buildNewFormValues(user, query.data.items, now)} />;
 }
 
@@ -36,7 +25,7 @@ export function EditMeetingTypeScreen({ meetingTypeId }: { meetingTypeId: string
   const meetingType = query.data;
   const title = meetingType?.poll ? 'Edit poll' : 'Edit meeting type';
   if (meetingType && !meetingType.canEdit) return <ReadOnlySettingsScreen meetingType={meetingType} />;
-  if (!meetingType || !hasFreshData) return <PendingEditorScreen title={title} query={query} />;
+  if (!meetingType || !hasFreshData) return <PendingModalScreen title={title} query={query} />;
   return (
     <MeetingTypeEditor
       title={title}
