@@ -56,9 +56,11 @@ async function captureScrolledScreen(page, name, text) {
 test('detail and cancellation', async ({ page }) => {
   const host = await createHost();
   const { id, path } = await createReview(host);
-  await setBookingState(host, id, 'undelivered');
   await openApp(page, host, path);
   await captureScreen(page, 'bookings/detail-upcoming', 'Participants');
+  await setBookingState(host, id, 'undelivered');
+  await page.goto(path);
+  await captureScreen(page, 'bookings/detail-undelivered', 'didn’t arrive');
   await captureScrolledScreen(page, 'bookings/history', 'Not delivered');
   await page.context().setOffline(true);
   await getControl(page, 'Reschedule').click();

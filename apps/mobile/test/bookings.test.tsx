@@ -1,5 +1,5 @@
 import { endpoints } from '@repo/contracts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createBookedAccount, getBooking, selectNextMonday, setBookingState } from './support/bookings';
 import { createBooking, createMeetingType, pressButton, renderApp, server, typeText } from './support/render-app';
 
@@ -51,7 +51,8 @@ describe('new booking', () => {
 
     await pressButton(/^Book /);
 
-    expect(await screen.findByText(/^Booked for/)).toBeOnTheScreen();
+    // The toast is mounted again when the modal closes.
+    await waitFor(() => expect(screen.getByText(/^Booked for/)).toBeOnTheScreen());
   });
 
   test('a missing name is explained in a toast, since its field is out of view', async () => {
@@ -166,7 +167,7 @@ test('a failed email is announced above the details', async () => {
 
   await renderApp({ account, path });
 
-  expect(await screen.findByText('1 email didn’t arrive. Resend from History below.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 email didn’t arrive. Resend in History.')).toBeOnTheScreen();
 });
 
 test('Resend delivers an email that failed', async () => {

@@ -11,7 +11,6 @@ import { StackScreen } from '../../../ui/stack-screen';
 import { Text } from '../../../ui/text';
 import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
-import { useMeetingTypesQuery } from '../../meeting-types/queries';
 import { listAllowedActions, type BookingAction } from '../allowed-actions';
 import { formatBookingDuration, formatBookingHeading, STATUS_BADGES } from '../booking-labels';
 import { useBookingQuery } from '../queries';
@@ -71,20 +70,13 @@ function BookingSections({ booking, actions }: { booking: Booking; actions: Book
   );
 }
 
-/** A booking stores the seat limit of the time it was booked, but the server applies its type's current one. */
-function useCurrentSeatLimit(booking: Booking | undefined): Booking | undefined {
-  const meetingType = useMeetingTypesQuery().data?.items.find(({ id }) => id === booking?.meetingTypeId);
-  return booking && meetingType ? { ...booking, maxParticipants: meetingType.maxParticipants } : booking;
-}
-
 export function BookingScreen({ bookingId }: { bookingId: string }): ReactNode {
   const query = useBookingQuery(bookingId);
-  const booking = useCurrentSeatLimit(query.data);
   const viewer = useCurrentUser();
   const now = useNow();
   useDeliveryPolling(query);
   const isGone = hasErrorCode(query.error, 'not_found');
-  const actions = booking && !isGone ? listAllowedActions(booking, viewer, now) : [];
+  const actions = query.data && !isGone ? listAllowedActions(query.data, viewer, now) : [];
 
   return (
     <StackScreen
@@ -95,10 +87,10 @@ export function BookingScreen({ bookingId }: { bookingId: string }): ReactNode {
         )
       }
     >
-      <QueryView query={{ ...query, data: booking }}>
-        {(loadedBooking) => (
+      <QueryView query={query}>
+        {(booking) => (
           <ScrollContent onRefresh={query.refetch}>
-            <BookingSections booking={loadedBooking} actions={actions} />
+            <BookingSections booking={booking} actions={actions} />
           </ScrollContent>
         )}
       </QueryView>

@@ -35,7 +35,7 @@ function FailedEmail({ bookingId, email }: { bookingId: string; email: EmailDeli
 export function FailedEmailsBanner({ booking }: { booking: Booking }): ReactNode {
   const failedCount = booking.history.flatMap(listFailedEmails).length;
   if (failedCount === 0) return null;
-  const message = `${formatCount(failedCount, 'email')} didn’t arrive. Resend from History below.`;
+  const message = `${formatCount(failedCount, 'email')} didn’t arrive. Resend in History.`;
   return <Banner tone="danger" icon={MailX} message={message} />;
 }
 
