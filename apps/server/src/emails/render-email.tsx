@@ -70,6 +70,7 @@ function EmailDocument(content: EmailContent): JSX.Element {
         style={`margin:0;padding:24px 16px;background:${LIGHT_COLORS.background};font:16px/22px Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif`}
       >
         <div
+          role="main"
           class="card"
           style={`max-width:480px;margin:0 auto;padding:28px 24px;border-radius:${RADIUS.card}px;background:${LIGHT_COLORS.surface};color:${LIGHT_COLORS.text};overflow-wrap:anywhere`}
         >
@@ -106,9 +107,9 @@ function EmailDocument(content: EmailContent): JSX.Element {
             </p>
           )}
         </div>
-        <p class="muted" style={`${MUTED_STYLE};text-align:center`}>
+        <div role="contentinfo" class="muted" style={`margin-top:14px;${MUTED_STYLE};text-align:center`}>
           {PRODUCT_NAME}
-        </p>
+        </div>
       </body>
     </html>
   );

@@ -17,6 +17,7 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, ErrorText>> = {
     message: 'That was a lot of requests in a short time. Try again in an hour.',
   },
   slot_unavailable: { title: 'That time was just taken', message: 'That time was just taken. Pick another.' },
+  no_free_slots: { title: 'No free times', message: 'These days have no free time left. Ask your host for new ones.' },
   booking_changed: {
     title: 'This booking just changed',
     message: 'Open the link in your email again to see the latest details.',

@@ -21,6 +21,7 @@ a { color: inherit; text-decoration: none }
 ul { list-style: none; padding: 0 }
 button, input, select, textarea { font: inherit; color: inherit }
 button { border: 0; cursor: pointer }
+[hidden] { display: none !important }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px }
 .muted { color: var(--textMuted) }
 .small { font-size: 14px; line-height: 19px }
@@ -46,15 +47,17 @@ button { border: 0; cursor: pointer }
 .zone select { appearance: none; field-sizing: content; margin: -11px -32px -11px 0; padding: 11px 28px 11px 0; height: 44px; border: 0; background: none; cursor: pointer; text-overflow: ellipsis }
 .zone option { background: var(--surface); color: var(--text) }
 .zone .icon { pointer-events: none }
-.zone .text-button { margin: -11px 0 }
+.zone .text-button { flex: none; margin: -11px 0 }
 `;
 
 const CARD_STYLES = `
 .message, .profile { display: flex; flex-direction: column; align-items: center; gap: 12px; width: 100%; text-align: center }
 .message { max-width: 440px; margin: auto; padding: 32px 24px; border-radius: 20px; background: var(--surface) }
+.message > h1, .message > p { text-wrap: balance }
 .message > .button:first-of-type { margin-top: 8px }
 .receipt { width: 100%; margin-top: 8px; padding: 16px; border: 1px solid var(--border); border-radius: ${RADIUS.card}px; text-align: left }
 .alternatives { display: grid; gap: 8px; width: 100%; margin-top: 8px }
+.alternatives .slot { border-color: transparent; background: var(--accentSoft); color: var(--accent) }
 .profile { max-width: 560px; margin-top: 6vh }
 .profile .avatar { width: 80px; height: 80px; font-size: 28px }
 .profile ul { display: grid; gap: 8px; width: 100%; margin-top: 12px; text-align: left }
@@ -63,6 +66,10 @@ const CARD_STYLES = `
 .meeting-link::before { content: ''; flex: none; align-self: stretch; width: 4px; border-radius: 2px; background: var(--solid) }
 .meeting-link > :first-child { flex: 1; display: grid; gap: 2px }
 .clamp { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden }
+@media (max-width: 359px) {
+  .message { padding: 24px 16px }
+  .receipt { padding: 12px }
+}
 `;
 
 const FORM_STYLES = `
@@ -72,7 +79,7 @@ const FORM_STYLES = `
 .field { display: grid; gap: 6px }
 .field label { font-size: 14px; font-weight: 600 }
 .field label .muted { font-weight: 400 }
-.field input, .field textarea { width: 100%; padding: 13px 14px; border: 1px solid var(--border); border-radius: ${RADIUS.control}px; background: var(--surface); resize: vertical }
+.field input, .field textarea { width: 100%; padding: 13px 14px; border: 1px solid var(--border); border-radius: ${RADIUS.control}px; background: var(--surface); outline-offset: -1px; resize: vertical }
 .field ::placeholder { color: var(--textMuted) }
 .field [aria-invalid] { border-color: var(--danger); outline-color: var(--danger) }
 .error { color: var(--danger); font-size: 14px }
@@ -81,11 +88,11 @@ const FORM_STYLES = `
 const PANEL_STYLES = `
 .panel { display: grid; gap: 20px; width: 100%; max-width: 480px }
 .summary { display: grid; gap: 16px; align-content: start }
-.summary header, .month header, .times header { display: flex; align-items: center }
-.summary header { gap: 12px }
+.summary header { display: flex; align-items: flex-start; gap: 12px }
+.month header, .times header { display: flex; align-items: center }
 .host { font-size: 15px; font-weight: 500 }
 .description { font-size: 15px; white-space: pre-line }
-.month { padding: 8px 12px 12px; border-radius: ${RADIUS.card}px; background: var(--surface) }
+.month { padding: 8px 12px 12px; border-radius: ${RADIUS.card}px; background: var(--surface); scroll-margin-top: 30vh }
 .month h2, .times h2 { flex: 1; padding-left: 4px }
 .month-link { display: grid; place-items: center; width: 44px; height: 44px; border-radius: ${RADIUS.chip}px }
 span.month-link { opacity: .3 }
@@ -95,7 +102,7 @@ a.month-link:hover { background: var(--fill) }
 .day { display: grid; place-items: center; height: 44px; border-radius: 12px; color: var(--textMuted) }
 a.day { background: var(--accentSoft); color: var(--accent); font-weight: 600 }
 a.day:hover, a.day[aria-current] { background: var(--accent); color: var(--onAccent) }
-.times { display: flex; flex-direction: column; gap: 12px }
+.times { display: flex; flex-direction: column; gap: 12px; scroll-margin-top: 60vh }
 .segments { display: flex; padding: 3px; border-radius: 12px; background: var(--fill); color: var(--textMuted); font-size: 14px; font-weight: 500 }
 .segments a { padding: 8px 11px; border-radius: 9px }
 .segments [aria-current] { background: var(--surfaceRaised); color: var(--text); font-weight: 600 }
@@ -108,12 +115,12 @@ a.day:hover, a.day[aria-current] { background: var(--accent); color: var(--onAcc
   .panel { grid-template-columns: 290px 1fr 250px; gap: 0; max-width: 1000px; margin: auto; border: 1px solid var(--border); border-radius: 20px; background: var(--surface) }
   .panel:has(> .form) { grid-template-columns: 320px 1fr; max-width: 800px }
   .summary { padding: 28px; border-right: 1px solid var(--border) }
-  .summary header { flex-direction: column; align-items: flex-start }
+  .summary header { flex-direction: column }
   .panel > .form { padding: 28px }
   .month { padding: 20px 24px 28px }
   .day { height: 54px }
-  .times { padding: 20px 24px 28px 0 }
-  .slots { flex: 1 0 320px; grid-template-columns: 1fr; grid-auto-rows: max-content; margin: -4px; padding: 4px; min-height: 0; overflow-y: auto; contain: size }
+  .times { padding: 20px 24px 4px 0 }
+  .slots { flex: 1 0 364px; grid-template-columns: 1fr; grid-auto-rows: max-content; margin: -4px; padding: 4px 4px 32px; mask-image: linear-gradient(to top, transparent, var(--text) 32px); min-height: 0; overflow-y: auto; contain: size }
 }
 `;
 

@@ -37,9 +37,7 @@ export function TimeZoneForm({ visitor, path, instant, query }: TimeZoneFormProp
         {OPTIONS_HTML}
       </select>
       <Icon name="chevronDown" />
-      <noscript>
-        <button class="text-button">Apply</button>
-      </noscript>
+      <button class="text-button">Apply</button>
     </form>
   );
 }

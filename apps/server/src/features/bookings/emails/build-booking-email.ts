@@ -36,7 +36,7 @@ function listDetails(notice: BookingNotice): EmailContent['details'] {
   const showsNote = kind === 'confirmed' || kind === 'participant_joined';
   const details = {
     [isCancellation ? 'Was planned for' : 'When']:
-      `${formatDay(start, 'long')}, ${formatTimeRange(start, meeting.end.getTime())}`,
+      `${formatDay(start, 'long')}\n${formatTimeRange(start, meeting.end.getTime())}`,
     'Previous time': fromStart && formatDateTime(fromStart.getTime(), 'long'),
     'Time zone': formatTimeZone(start, recipient.timeZone),
     Where: !isCancellation && formatLocation(meeting.location),

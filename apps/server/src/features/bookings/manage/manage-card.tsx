@@ -7,7 +7,6 @@ import { isAttending } from './load-attendance';
 import type { ManageView } from './manage-view';
 
 const MANAGE_STYLES = `
-.message h1, .message p { text-wrap: balance }
 .receipt a { color: var(--accent); text-decoration: underline; text-underline-offset: 3px }
 .receipt.inactive .fact strong { color: var(--textMuted); text-decoration: line-through }
 .reason { white-space: pre-line }

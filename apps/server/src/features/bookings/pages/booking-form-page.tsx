@@ -21,7 +21,7 @@ import { createPublicBooking } from '../create-public-booking';
 import { ConfirmationPage } from './confirmation-page';
 import { renderSlotTakenPage } from './slot-taken-page';
 
-export interface BookingFormProps {
+interface BookingFormProps {
   published: PublishedMeetingType;
   visitor: Visitor;
   start: number;

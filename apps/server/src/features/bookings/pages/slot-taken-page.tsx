@@ -11,6 +11,10 @@ import { buildSlotCriteria } from '../../slots/slot-criteria';
 const ALTERNATIVE_COUNT = 4;
 const ALTERNATIVE_RANGE_MS = 14 * DAY_MS;
 
+const SUBMITTED_TEXT = { title: 'That time was just taken', message: 'Nothing was booked. Pick another time.' };
+/** A link in a shared email or PDF can be weeks old. */
+const LINKED_TEXT = { title: 'That time is no longer free', message: 'Pick another time.' };
+
 interface SlotTakenProps {
   published: PublishedMeetingType;
   visitor: Visitor;
@@ -26,10 +30,10 @@ export async function renderSlotTakenPage(
   const { meetingType, allowedInterval, path } = published;
   const keptValues = Object.entries(form.values).filter(([name]) => name !== 'start');
   const searchInterval = { start: start - DAY_MS, end: start + ALTERNATIVE_RANGE_MS };
-  const slots =
-    keptValues.length > 0
-      ? await listFreeSlots(context, buildSlotCriteria(meetingType, allowedInterval), searchInterval)
-      : [];
+  const isSubmitted = keptValues.length > 0;
+  const slots = isSubmitted
+    ? await listFreeSlots(context, buildSlotCriteria(meetingType, allowedInterval), searchInterval)
+    : [];
   const alternativeStarts = slots
     .map((slot) => slot.start)
     .sort((first, second) => Math.abs(first - start) - Math.abs(second - start))
@@ -37,12 +41,7 @@ export async function renderSlotTakenPage(
     .sort((first, second) => first - second);
 
   return (
-    <MessagePage
-      icon="calendarX"
-      tone="warning"
-      title="That time was just taken"
-      message="Nothing was booked. Pick another time."
-    >
+    <MessagePage icon="calendarX" tone="warning" {...(isSubmitted ? SUBMITTED_TEXT : LINKED_TEXT)}>
       {alternativeStarts.length > 0 && (
         <form class="alternatives" method="post" action={visitor.buildUrl(`${path}/book`)}>
           {keptValues.map(([name, value]) => (

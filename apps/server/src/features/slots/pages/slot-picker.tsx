@@ -19,7 +19,7 @@ function MonthLink({ calendar, visitor, path, offset }: SlotPickerProps & { offs
   return (
     <a
       class="month-link"
-      href={visitor.buildUrl(path, { month: addMonths(calendar.month, offset) })}
+      href={`${visitor.buildUrl(path, { month: addMonths(calendar.month, offset) })}#dates`}
       aria-label={offset < 0 ? 'Previous month' : 'Next month'}
     >
       {icon}
@@ -34,7 +34,7 @@ function DayCell({ calendar, visitor, path, date }: SlotPickerProps & { date: st
   return (
     <a
       class="day"
-      href={visitor.buildUrl(path, { date })}
+      href={`${visitor.buildUrl(path, { date })}#times`}
       aria-label={visitor.formatDate(date, 'long')}
       aria-current={date === calendar.selectedDate ? 'date' : undefined}
     >
@@ -51,7 +51,7 @@ function DaySlots({ calendar, visitor, path, slotPath, date }: SlotPickerProps &
         <nav class="segments" aria-label="Clock format">
           {['12', '24'].map((clock) => (
             <a
-              href={visitor.buildUrl(path, { date, clock })}
+              href={`${visitor.buildUrl(path, { date, clock })}#times`}
               aria-current={(clock === '24') === visitor.uses24HourClock ? 'true' : undefined}
             >
               {clock}h
@@ -89,12 +89,12 @@ function NoSlots({ calendar, visitor, path }: SlotPickerProps): JSX.Element {
   );
 }
 
-/** The month and time columns of a `.panel`. */
+/** The month and time columns of a `.panel`. Its links end in a fragment, so scroll and focus return to the picker. */
 export function SlotPicker(props: SlotPickerProps): JSX.Element {
   const { calendar, visitor } = props;
   return (
     <>
-      <section class="month" aria-label="Dates">
+      <section id="dates" class="month" aria-label="Dates">
         <header>
           <h2>{visitor.formatDate(`${calendar.month}-01`, 'monthYear')}</h2>
           <MonthLink {...props} offset={-1} />
@@ -113,7 +113,7 @@ export function SlotPicker(props: SlotPickerProps): JSX.Element {
             ))}
         </div>
       </section>
-      <section class="times" aria-label="Times">
+      <section id="times" class="times" aria-label="Times">
         {calendar.selectedDate ? <DaySlots {...props} date={calendar.selectedDate} /> : <NoSlots {...props} />}
       </section>
     </>
