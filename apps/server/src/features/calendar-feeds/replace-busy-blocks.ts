@@ -1,16 +1,11 @@
 import type { Interval } from '@repo/scheduling';
 import type { Context } from '../../context';
+import { splitIntoBatches } from '../../split-into-batches';
 import { lockHosts } from '../bookings/reserve-slot';
 import type { CalendarFeedDocument } from './collections';
 
 /** Keeps each database call far below the socket timeout. */
 const BATCH_SIZE = 2000;
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
-    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
-  );
-}
 
 /**
  * Makes `intervals` the busy blocks of the feed, and writes only the differences.
@@ -33,10 +28,10 @@ export async function replaceBusyBlocks(
     if (!isCurrent) obsoleteIds.push(_id);
   }
 
-  for (const ids of splitIntoBatches(obsoleteIds)) {
+  for (const ids of splitIntoBatches(obsoleteIds, BATCH_SIZE)) {
     await collections.busyBlocks.deleteMany({ _id: { $in: ids } }, { session });
   }
-  for (const batch of splitIntoBatches([...missingIntervals.values()])) {
+  for (const batch of splitIntoBatches([...missingIntervals.values()], BATCH_SIZE)) {
     const blocks = batch.map(({ start, end }) => ({ feedId, userId, start: new Date(start), end: new Date(end) }));
     await collections.busyBlocks.insertMany(blocks, { session });
   }

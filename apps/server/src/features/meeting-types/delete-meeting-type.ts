@@ -1,10 +1,20 @@
 import { LIMITS } from '@repo/contracts';
 import { MINUTE_MS } from '@repo/time';
-import type { UserContext } from '../../context';
+import type { Context, UserContext } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
 import { ApiError } from '../../http/api-error';
 import { ACTIVE_STATUS_FILTER } from '../bookings/collections';
 import { loadEditableMeetingType } from './load-meeting-type';
+
+/** Deletes the type with its votes and share links. Its bookings stay. */
+export async function deleteMeetingTypeRecords(
+  { collections, session }: Context,
+  meetingTypeId: string,
+): Promise<void> {
+  await collections.meetingTypes.deleteOne({ _id: meetingTypeId }, { session });
+  await collections.pollVotes.deleteMany({ meetingTypeId }, { session });
+  await collections.shareLinks.deleteMany({ meetingTypeId }, { session });
+}
 
 /** A concurrent booking increments the type's `bookingCount`, so one of the two transactions retries and is refused. */
 export function deleteMeetingType(context: UserContext, meetingTypeId: string): Promise<void> {
@@ -23,8 +33,6 @@ export function deleteMeetingType(context: UserContext, meetingTypeId: string): 
         `meetingTypeId=${meetingTypeId} has an active booking that has not ended`,
       );
     }
-    await collections.meetingTypes.deleteOne({ _id: meetingTypeId }, { session });
-    await collections.pollVotes.deleteMany({ meetingTypeId }, { session });
-    await collections.shareLinks.deleteMany({ meetingTypeId }, { session });
+    await deleteMeetingTypeRecords(transaction, meetingTypeId);
   });
 }

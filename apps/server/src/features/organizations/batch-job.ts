@@ -15,15 +15,15 @@ const DOCUMENTS_PER_BATCH = 500;
  * Does a bounded amount of work, and returns false only when it found none. It reads what remains from the database,
  * so it may run again after a failure, and concurrently with itself.
  */
-export type BatchStep<Input> = (context: Context, input: Input) => Promise<boolean>;
+type BatchStep<Input> = (context: Context, input: Input) => Promise<boolean>;
 
-export interface BatchTask<Input> {
+interface BatchTask<Input> {
   jobId: string;
   input: Input;
 }
 
 /** Work that is too large for one transaction. The request starts it, and the job guarantees that it finishes. */
-export interface BatchJob<Input> extends JobDefinition<BatchTask<Input>> {
+interface BatchJob<Input> extends JobDefinition<BatchTask<Input>> {
   runBatch: BatchStep<Input>;
 }
 

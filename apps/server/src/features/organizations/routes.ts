@@ -3,7 +3,6 @@ import type { App } from '../../http/app';
 import { registerRoute } from '../../http/register-route';
 import { registerPage } from '../../pages/register-page';
 import { sendPage } from '../../pages/send-page';
-import { deleteAccount } from '../settings/delete-account';
 import { changeMemberRole, transferOwnership } from './change-roles';
 import { createOrganization } from './create-organization';
 import { deleteOrganization } from './delete-organization';
@@ -47,9 +46,6 @@ export function registerOrganizationRoutes(app: App): void {
   registerRoute(app, endpoints.getOrganization, (context) => getOrganization(context));
   registerRoute(app, endpoints.updateOrganization, (context, { body }) => updateOrganization(context, body));
   registerRoute(app, endpoints.deleteOrganization, deleteOrganization);
-  registerRoute(app, endpoints.deleteAccount, (context, { query }) =>
-    deleteAccount(context, query.reassignToId ?? null),
-  );
   registerInvitationRoutes(app);
   registerMemberRoutes(app);
 }

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
 import { deleteJob, PermanentJobError } from '../../jobs/job-definition';
 import { deleteUserHandles } from '../auth/handles';
+import { deleteMeetingTypeRecords } from '../meeting-types/delete-meeting-type';
 import { defineBatchJob, deleteBatch, sequenceSteps, updateBatch } from '../organizations/batch-job';
 import { releaseNextBooking } from '../organizations/release-bookings';
 import { transferRecordsJob } from '../organizations/transfer-records';
@@ -33,12 +34,11 @@ async function transferOrganizationBatch(context: Context, { userId, email }: Ac
 }
 
 function deleteNextMeetingType(context: Context, { userId }: Account): Promise<boolean> {
-  return runTransaction(context, async ({ collections, session }) => {
-    const meetingType = await collections.meetingTypes.findOneAndDelete({ orgId: null, ownerId: userId }, { session });
-    if (!meetingType) return false;
-    await collections.pollVotes.deleteMany({ meetingTypeId: meetingType._id }, { session });
-    await collections.shareLinks.deleteMany({ meetingTypeId: meetingType._id }, { session });
-    return true;
+  return runTransaction(context, async (transaction) => {
+    const { collections, session } = transaction;
+    const meetingType = await collections.meetingTypes.findOne({ orgId: null, ownerId: userId }, { session });
+    if (meetingType) await deleteMeetingTypeRecords(transaction, meetingType._id);
+    return meetingType !== null;
   });
 }
 

@@ -2,6 +2,7 @@ import { endpoints } from '@repo/contracts';
 import type { App } from '../../http/app';
 import { registerRoute } from '../../http/register-route';
 import { changePassword } from './change-password';
+import { deleteAccount } from './delete-account';
 import { updateNotificationSettings } from './update-notification-settings';
 import { updateProfile } from './update-profile';
 
@@ -11,4 +12,7 @@ export function registerSettingsRoutes(app: App): void {
     updateNotificationSettings(context, body),
   );
   registerRoute(app, endpoints.changePassword, (context, { body }) => changePassword(context, body));
+  registerRoute(app, endpoints.deleteAccount, (context, { query }) =>
+    deleteAccount(context, query.reassignToId ?? null),
+  );
 }

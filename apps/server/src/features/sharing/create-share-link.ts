@@ -5,7 +5,7 @@ import { createToken, hashToken } from '../../tokens';
 import type { MeetingTypeDocument } from '../meeting-types/collections';
 import type { ShareLinkDocument } from './collections';
 import { buildPdfFileName, buildShareUrl, formatClockParameter } from './share-link-urls';
-import { assertHasSlots, loadSlotSelection } from './shared-slots';
+import { assertSlotsNotEmpty, loadSlotSelection } from './shared-slots';
 
 /** 128 bits cannot be guessed, and keep the QR code small. */
 const TOKEN_BYTE_COUNT = 16;
@@ -36,7 +36,7 @@ export async function createShareLink(
   input: ShareLinkInput,
 ): Promise<ShareLink> {
   const { meetingType, slots } = await loadSlotSelection(context, meetingTypeId, input);
-  assertHasSlots(slots);
+  assertSlotsNotEmpty(slots);
   const link = await upsertShareLink(context, meetingType, input);
   const url = buildShareUrl(context, link);
   return {

@@ -4,7 +4,7 @@ import { ApiError } from '../../http/api-error';
 import type { SlotsPdfInput } from './pdf/slots-document';
 
 /** Counts the render in progress too. */
-export const MAX_PENDING_RENDER_COUNT = 8;
+const MAX_PENDING_RENDER_COUNT = 8;
 const RENDER_TIMEOUT_MS = 20_000;
 
 export type PdfRenderQueue = (context: Context, input: SlotsPdfInput) => Promise<Uint8Array<ArrayBuffer>>;

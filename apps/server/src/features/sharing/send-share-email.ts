@@ -7,7 +7,7 @@ import { consumeRateLimits } from '../../http/rate-limits';
 import { buildOwnerVisibilityFilter } from '../../permissions';
 import { buildShareEmail, EMAIL_LISTING_LIMITS } from './build-share-email';
 import { upsertShareLink } from './create-share-link';
-import { assertHasSlots, loadSlotSelection } from './shared-slots';
+import { assertSlotsNotEmpty, loadSlotSelection } from './shared-slots';
 import { buildSlotListing } from './slot-listing';
 
 async function loadClientEmails({ collections, actor }: UserContext, clientIds: string[]): Promise<string[]> {
@@ -29,7 +29,7 @@ export async function sendShareEmail(
 ): Promise<{ recipientCount: number }> {
   const { user: sender } = context.actor;
   const selection = await loadSlotSelection(context, meetingTypeId, input);
-  assertHasSlots(selection.slots);
+  assertSlotsNotEmpty(selection.slots);
   const recipients = new Set([...input.emails, ...(await loadClientEmails(context, input.clientIds))]);
   await consumeRateLimits(context, { EMAIL_RECIPIENTS_PER_USER: sender._id }, recipients.size);
 

@@ -6,7 +6,7 @@ import { runWithTimeout } from '../../timeout';
 import type { PdfRenderQueue } from './pdf-render-queue';
 import { resolveShareLink } from './resolve-share-link';
 import { buildPdfFileName } from './share-link-urls';
-import { assertHasSlots, getSharedInterval, listSharedSlots } from './shared-slots';
+import { assertSlotsNotEmpty, getSharedInterval, listSharedSlots } from './shared-slots';
 import { buildSlotListing, type ListingLimits } from './slot-listing';
 
 /** A day of 96 slots fits on one page. `linkCount` bounds the render time, and allows 92 days of 16 slots. */
@@ -23,7 +23,7 @@ export async function sendSharePdf(
   );
   await consumeRateLimits(context, { PDF_DOWNLOADS_PER_ADDRESS: context.clientAddress });
   const slots = await listSharedSlots(context, meetingType, getSharedInterval(link));
-  assertHasSlots(slots);
+  assertSlotsNotEmpty(slots);
 
   const uses24HourClock = http.req.query('clock') !== '12';
   const pdf = await renderPdf(context, {

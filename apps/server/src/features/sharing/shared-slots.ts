@@ -38,7 +38,7 @@ export async function listSharedSlots(
   return candidates.filter(({ isFull }) => !isFull).map(({ start }) => ({ start: start.getTime() }));
 }
 
-export function assertHasSlots(slots: SharedSlot[]): void {
+export function assertSlotsNotEmpty(slots: SharedSlot[]): void {
   if (slots.length === 0) throw new ApiError('no_free_slots', 'no free slot between rangeStart and rangeEnd');
 }
 

@@ -12,7 +12,7 @@ import type { ShareLinkDocument } from './collections';
 import { buildShareUrl, formatClockParameter } from './share-link-urls';
 import type { SharedSlot, SlotSelection } from './shared-slots';
 
-export interface SlotLink {
+interface SlotLink {
   label: string;
   url: string;
 }

@@ -48,7 +48,7 @@ export function measureDuration(start: DateValue, end: DateValue): EventDuration
   return duration;
 }
 
-export function truncateToDay(wallTime: number): number {
+function truncateToDay(wallTime: number): number {
   return Math.floor(wallTime / DAY_MS) * DAY_MS;
 }
 
