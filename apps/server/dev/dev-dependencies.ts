@@ -1,13 +1,15 @@
 import { NULL_ERROR_REPORTER } from '../src/adapters/error-reporter';
 import { createFileHolidaySource } from '../src/adapters/holiday-source';
 import { createLogger } from '../src/adapters/logger';
-import { createWorkerPool } from '../src/adapters/worker-pool';
+import { createWorkerPool, type WorkerPool } from '../src/adapters/worker-pool';
 import { parseConfig, type Config } from '../src/config';
 import type { Dependencies } from '../src/context';
 import { FakeFeedFetcher } from './fake-feed-fetcher';
 import { FakeMailer } from './fake-mailer';
 import { FakePushSender } from './fake-push-sender';
 import { LOCAL_MONGODB_URL } from './initiate-replica-set';
+
+const SYSTEM_CLOCK: Dependencies['clock'] = { getNow: () => new Date() };
 
 export interface DevDependencies extends Omit<Dependencies, 'database'> {
   mailer: FakeMailer;
@@ -28,17 +30,21 @@ export function createDevConfig(environment: Record<string, string | undefined>)
   });
 }
 
+export function createDevWorkerPool(): WorkerPool {
+  return createWorkerPool(new URL('./worker.mjs', import.meta.url));
+}
+
 /** The dependencies of the dev server and the tests, with a fake for each external service. */
-export function createDevDependencies(config: Config): DevDependencies {
+export function createDevDependencies(config: Config, clock = SYSTEM_CLOCK): DevDependencies {
   return {
     config,
-    clock: { getNow: () => new Date() },
+    clock,
     logger: createLogger(config.logLevel),
     errorReporter: NULL_ERROR_REPORTER,
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
-    feedFetcher: new FakeFeedFetcher(),
+    feedFetcher: new FakeFeedFetcher(clock),
     holidaySource: createFileHolidaySource(new URL('../data/holidays/', import.meta.url)),
-    workerPool: createWorkerPool(new URL('./worker.mjs', import.meta.url)),
+    workerPool: createDevWorkerPool(),
   };
 }

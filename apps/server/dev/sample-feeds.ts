@@ -26,13 +26,12 @@ export function buildSampleFeeds(today: string): Map<string, string> {
     `DURATION:${duration}`,
     `RRULE:${rule}`,
   ];
-  // The series starts early enough to cover a test whose clock is set to a fixed date.
-  const dailyEvent = ['UID:daily', 'DTSTART:20200101T140000Z', 'DTEND:20200101T150000Z', 'RRULE:FREQ=DAILY'];
+  const dailyEvent = buildSeries('daily', '140000Z', 'PT1H', 'FREQ=DAILY');
   const workEvents = [
     buildSeries('stand-up', '093000', 'PT15M', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR'),
     buildSeries('planning', '130000', 'PT90M', 'FREQ=WEEKLY;BYDAY=WE'),
     ['UID:dentist', `DTSTART:${formatDate(2)}T110000`, 'DURATION:PT1H'],
-    ['UID:trip', `DTSTART;VALUE=DATE:${formatDate(10)}`, `DTEND;VALUE=DATE:${formatDate(12)}`],
+    ['UID:trip', `DTSTART;VALUE=DATE:${formatDate(17)}`, `DTEND;VALUE=DATE:${formatDate(19)}`],
   ];
   const unreadableEvents = [
     ['UID:no-date', 'DTSTART:TBD'],

@@ -43,8 +43,13 @@ export function createCaller(context: Context, accessToken = ''): CallEndpoint {
   };
 }
 
+/** Returns "sofia@example.com" for "Sofia Lind". */
+export function buildDemoEmail(name: string): string {
+  return `${name.replace(/ .*/, '').toLowerCase()}@example.com`;
+}
+
 export async function createDemoUser(context: Context, displayName: string, timeZone: string): Promise<DemoUser> {
-  const email = `${displayName.replace(/ .*/, '').toLowerCase()}@example.com`;
+  const email = buildDemoEmail(displayName);
   const user = await createUser(context, {
     email,
     displayName,

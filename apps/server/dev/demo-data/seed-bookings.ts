@@ -1,17 +1,9 @@
 import { endpoints, type MeetingType } from '@repo/contracts';
+import { buildPublicRequest } from '../build-public-request';
 import type { CallEndpoint, DemoUser } from './demo-api';
 import { getWorkdayInstant } from './demo-calendar';
-import { INVITEES, type DemoInvitee } from './demo-invitees';
+import { INVITEES, TEAM_INVITEES, WORKSHOP_INVITEES, type DemoInvitee } from './demo-invitees';
 import type { DemoMeetingTypes } from './seed-meeting-types';
-
-function buildPublicRequest({ url }: MeetingType): {
-  params: { handle: string; slug: string };
-  query: { token?: string };
-} {
-  const { pathname, searchParams } = new URL(url);
-  const [, handle = '', slug = ''] = pathname.split('/');
-  return { params: { handle, slug }, query: Object.fromEntries(searchParams) };
-}
 
 export async function seedVotes(callAsInvitee: CallEndpoint, poll: MeetingType): Promise<void> {
   const candidateIndexLists = [[0, 1], [0, 2], [1, 2], [0], [0, 1], [0, 3], [0, 1]];
@@ -29,6 +21,7 @@ export async function seedBookings(
 ): Promise<void> {
   const { discovery, review, workshop, support, portfolio } = meetingTypes;
   const { amara, daniel, lucas, mei, olena, priya, tom } = INVITEES;
+  const { farid, lena, yara } = TEAM_INVITEES;
 
   function bookSlot(
     meetingType: MeetingType,
@@ -46,13 +39,13 @@ export async function seedBookings(
   await bookSlot(review, olena, -3, '11:00');
   await bookSlot(discovery, tom, -1, '10:00');
   await bookSlot(discovery, amara, 0, '10:00');
-  for (const invitee of [amara, lucas, mei, olena, priya, tom]) await bookSlot(workshop, invitee, 0, '13:00');
+  for (const invitee of WORKSHOP_INVITEES) await bookSlot(workshop, invitee, 0, '13:00');
   await bookSlot(review, olena, 1, '11:00');
   await bookSlot(discovery, tom, 1, '15:00');
   await bookSlot(discovery, priya, 2, '09:30');
-  await bookSlot(support, lucas, 2, '14:00');
-  await bookSlot(support, amara, 3, '11:00');
-  await bookSlot(portfolio, priya, 3, '15:00');
+  await bookSlot(support, farid, 2, '14:00');
+  await bookSlot(support, lena, 3, '11:00');
+  await bookSlot(portfolio, yara, 3, '15:00');
   // Conflicts with the poll's third candidate, which is then flagged.
   await bookSlot(discovery, lucas, 8, '15:30');
 

@@ -17,11 +17,12 @@ function createMeetingType(owner: DemoUser, input: v.InferInput<typeof meetingTy
 }
 
 export async function seedMeetingTypes({ sofia, jonas, rina, marco }: DemoTeam): Promise<DemoMeetingTypes> {
+  // These times avoid the events of the sample work feed.
   const candidateSlots = [
-    getWorkdayInstant(6, '14:00'),
+    getWorkdayInstant(6, '15:00'),
     getWorkdayInstant(7, '10:00'),
     getWorkdayInstant(8, '15:00'),
-    getWorkdayInstant(9, '09:00'),
+    getWorkdayInstant(9, '10:30'),
   ];
   return {
     discovery: await createMeetingType(sofia, {

@@ -71,6 +71,14 @@ test('a taken slot offers other times with the typed values kept', async () => {
   expect(html).toMatch(/That time was just taken.*value="Tom Becker".*value="2027-02-09T11:00:00.000Z"/s);
 });
 
+test('a link to a past time says that the time is no longer free', async () => {
+  await createHostWithMeetingType(server);
+
+  const { html } = await server.fetchPage('/sofia/consultation/book?start=2027-01-29T10:00:00Z');
+
+  expect(html).toContain('That time is no longer free');
+});
+
 test('an inactive meeting type is not found', async () => {
   await createHostWithMeetingType(server, { active: false });
 

@@ -10,7 +10,6 @@ import {
   listParticipantNames,
   sendChange,
   sendReschedule,
-  TOM,
 } from '../support/bookings';
 import { parseInvitation } from '../support/emails';
 import {
@@ -20,6 +19,7 @@ import {
   createMeetingType,
   listSlotTimes,
   submitBooking,
+  TOM,
 } from '../support/factories';
 import { createTestServer, startServerInstance } from '../support/test-server';
 

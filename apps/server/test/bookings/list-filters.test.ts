@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
-import { buildStart, createBookedHost, getBooking, listParticipantNames, sendChange, TOM } from '../support/bookings';
-import { createBooking, createHostWithMeetingType, createMeetingType } from '../support/factories';
+import { buildStart, createBookedHost, getBooking, listParticipantNames, sendChange } from '../support/bookings';
+import { createBooking, createHostWithMeetingType, createMeetingType, TOM } from '../support/factories';
 import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 

@@ -10,10 +10,9 @@ import {
   listInvitationMethods,
   sendChange,
   sendReschedule,
-  TOM,
 } from '../support/bookings';
 import { parseInvitation } from '../support/emails';
-import { createBooking, createHostWithMeetingType } from '../support/factories';
+import { createBooking, createHostWithMeetingType, TOM } from '../support/factories';
 import { createTestServer } from '../support/test-server';
 
 let server;

@@ -8,10 +8,9 @@ import {
   listInvitationMethods,
   sendChange,
   sendReschedule,
-  TOM,
 } from '../support/bookings';
 import { findEmail, parseInvitation } from '../support/emails';
-import { createBooking, createHostWithMeetingType } from '../support/factories';
+import { createBooking, createHostWithMeetingType, TOM } from '../support/factories';
 import { deliverPushes, registerPushToken } from '../support/pushes';
 import { createTestServer } from '../support/test-server';
 

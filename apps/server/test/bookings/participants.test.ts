@@ -8,9 +8,8 @@ import {
   listInvitationMethods,
   listParticipantNames,
   sendChange,
-  TOM,
 } from '../support/bookings';
-import { createBooking, createHostWithMeetingType, createUser } from '../support/factories';
+import { createBooking, createHostWithMeetingType, createUser, TOM } from '../support/factories';
 import { createTestServer } from '../support/test-server';
 
 let server;

@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildStart, createBookedHost, getBooking, sendChange, TOM } from '../support/bookings';
-import { buildPublicRequest, createBooking, createHostWithMeetingType, submitBooking } from '../support/factories';
+import { buildStart, createBookedHost, getBooking, sendChange } from '../support/bookings';
+import { buildPublicRequest, createBooking, createHostWithMeetingType, submitBooking, TOM } from '../support/factories';
 import { createTestServer } from '../support/test-server';
 
 let server;

@@ -89,6 +89,18 @@ test('an idempotency key does not replay for another body', async () => {
   expect((await submitBooking(server, meetingType, START, { headers, email: 'tom@example.com' })).status).toBe(409);
 });
 
+test.each([
+  ['2027-02-02T07:59:59Z', 201],
+  ['2027-02-02T08:00:00Z', 409],
+])('an idempotency key lasts 24 hours: a repeat at %s answers %i', async (repeatTime, expectedStatus) => {
+  const { meetingType } = await createHostWithMeetingType(server);
+  const invitee = { headers: { 'Idempotency-Key': 'key-1' } };
+  await createBooking(server, meetingType, START, invitee);
+  server.clock.setNow(repeatTime);
+
+  expect((await submitBooking(server, meetingType, START, invitee)).status).toBe(expectedStatus);
+});
+
 test('a second booking matches the client by email and leaves it unchanged', async () => {
   const { meetingType } = await createHostWithMeetingType(server);
   await createBooking(server, meetingType, START);

@@ -5,10 +5,10 @@ import {
   buildStart,
   GROUP_SETTINGS,
   listInvitationMethods,
+  occupyHost,
   sendChange,
-  TOM,
 } from '../support/bookings';
-import { createBooking, createMeetingType, createUser, setDailyHours } from '../support/factories';
+import { createBooking, createMeetingType, createUser, setDailyHours, TOM } from '../support/factories';
 import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
@@ -24,10 +24,6 @@ async function createTeamBooking(settings) {
   const sendReassign = (actor, toHost) =>
     sendChange(actor, endpoints.reassignBooking, id, { fromHostId: team.member.id, toHostId: toHost.id });
   return { ...team, meetingType, id, sendReassign };
-}
-
-async function occupyHost(host) {
-  await createBooking(server, await createMeetingType(host, { scope: 'personal' }), buildStart('10:00'), TOM);
 }
 
 test('a reassignment invites the new host, updates the participant and cancels for the old host', async () => {
@@ -52,7 +48,7 @@ test('a reassignment ignores the new host’s working hours', async () => {
 
 test('a reassignment to a busy teammate is refused', async () => {
   const { owner, admin, sendReassign } = await createTeamBooking();
-  await occupyHost(owner);
+  await occupyHost(server, owner, '10:00');
 
   expect((await sendReassign(admin, owner)).body.error.code).toBe('slot_unavailable');
 });
@@ -72,7 +68,7 @@ test('a member cannot reassign their own booking', async () => {
 
 test('the candidates say who is free, free ones first', async () => {
   const { admin, id } = await createTeamBooking();
-  await occupyHost(admin);
+  await occupyHost(server, admin, '10:00');
 
   const { items } = await admin.call(endpoints.listReassignCandidates, { params: { id } });
 

@@ -7,9 +7,8 @@ import {
   listRescheduleTimes,
   sendChange,
   sendReschedule,
-  TOM,
 } from '../support/bookings';
-import { createBooking, createHostWithMeetingType, listSlotTimes, submitBooking } from '../support/factories';
+import { createBooking, createHostWithMeetingType, listSlotTimes, submitBooking, TOM } from '../support/factories';
 import { createTestServer, startServerInstance } from '../support/test-server';
 
 let server;

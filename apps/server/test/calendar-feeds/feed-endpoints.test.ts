@@ -2,7 +2,8 @@ import { calendarFeedInputSchema, endpoints } from '@repo/contracts';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { SAMPLE_FEED_URLS } from '../../dev/sample-feeds';
-import { createUser, insertOrganization } from '../support/factories';
+import { createUser } from '../support/factories';
+import { createOrganization } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 import { addFeed, buildFeedText, createHostWithFeed, FEED_URL } from './feed-factories';
 
@@ -108,7 +109,7 @@ test("removing a feed keeps another feed's blocks at the same time", async () =>
 test("an organization's owner cannot list, sync or remove a member's feed", async () => {
   const { server, host, feed } = await createHostWithFeed();
   const owner = await createUser(server, { displayName: 'Omar Haddad' });
-  await insertOrganization(server, owner, { members: [host] });
+  await createOrganization(server, owner, { members: [host] });
   const request = { params: { id: feed.id } };
 
   expect(await owner.call(endpoints.listCalendarFeeds)).toEqual({ items: [] });

@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
+import { getErrorCode } from '../support/api-client';
 import { createUser } from '../support/factories';
-import { getErrorCode } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 import { addFeed, FEED_URL } from './feed-factories';
 

@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { describe, expect, test } from 'vitest';
 import { matchOrCreateClient } from '../../src/features/clients/match-or-create-client';
-import { createClient, listClientNames, listClients } from '../support/client-factories';
+import { createClient, listClientNames, listClients } from '../support/clients';
 import { createBooking, createHostWithMeetingType, createUser } from '../support/factories';
 import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';

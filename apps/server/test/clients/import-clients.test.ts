@@ -1,7 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
-import { createClient, listClientNames, listClients } from '../support/client-factories';
-import { createUser, insertOrganization } from '../support/factories';
+import { createClient, listClientNames, listClients } from '../support/clients';
+import { createUser } from '../support/factories';
+import { createOrganization } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 const MEI = { name: 'Mei Tanaka', email: 'mei@example.com' };
@@ -28,7 +29,7 @@ test.each([
 ])('a member’s import with the scope %s creates %s clients', async (scope, expectedScope) => {
   const server = await createTestServer();
   const user = await createUser(server);
-  await insertOrganization(server, user);
+  await createOrganization(server, user);
 
   await importContacts(user, [MEI], { scope });
 
@@ -38,7 +39,7 @@ test.each([
 test('a contact is already present when an own client of either scope has its email or phone', async () => {
   const server = await createTestServer();
   const user = await createUser(server);
-  await insertOrganization(server, user);
+  await createOrganization(server, user);
   await createClient(user, { ...MEI, scope: 'organization' });
   await createClient(user, { name: 'Anton Weiss', phone: { number: '+4930901820' }, scope: 'personal' });
 

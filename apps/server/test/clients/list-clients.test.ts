@@ -1,6 +1,6 @@
 import { endpoints } from '@repo/contracts';
 import { describe, expect, test } from 'vitest';
-import { createClient, listClientNames, listClients } from '../support/client-factories';
+import { createClient, listClientNames, listClients } from '../support/clients';
 import { createBooking, createHostWithMeetingType, createUser } from '../support/factories';
 import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';

@@ -1,7 +1,7 @@
 import { buildStart } from '../support/bookings';
 import { buildPublicRequest } from '../support/factories';
 import { buildPollSettings, CLOSES_AT, TUESDAY } from '../support/polls';
-import { buildRanges, buildScheduleInput } from '../support/schedule-factories';
+import { buildRanges, buildScheduleInput } from '../support/schedules';
 import { PASSWORD, VERIFICATION_CODE } from './fixture';
 
 const timeZone = 'Europe/London';

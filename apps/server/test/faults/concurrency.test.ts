@@ -2,7 +2,8 @@ import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
 import { createBooking, createMeetingType } from '../support/api-factories';
 import { countValues } from '../support/count-values';
-import { createPoll, createVote } from '../support/polls';
+import { createVote } from '../support/factories';
+import { createPoll } from '../support/polls';
 import {
   buildWorkdayStart,
   createIdempotencyHeaders,

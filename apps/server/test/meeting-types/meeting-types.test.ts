@@ -1,8 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
+import { listBookings } from '../support/bookings';
 import { createBooking, createMeetingType, createUser, submitBooking } from '../support/factories';
 import { createSharedPageUrl, getMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
-import { listBookings } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 let server;

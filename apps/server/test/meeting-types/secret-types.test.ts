@@ -1,8 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildPublicRequest, createMeetingType, createUser, submitBooking } from '../support/factories';
+import { buildPublicRequest, createMeetingType, createUser, submitBooking, submitVote } from '../support/factories';
 import { createSharedPageUrl, submitMeetingTypeUpdate } from '../support/meeting-types';
-import { createPoll, submitVote, TUESDAY } from '../support/polls';
+import { createPoll, TUESDAY } from '../support/polls';
 import { createTestServer } from '../support/test-server';
 
 let server;

@@ -1,8 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createMeetingType, createUser } from '../support/factories';
-import { getMeetingType, submitMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
-import { createTeam, listHostNames, listMeetingTypes, removeMember } from '../support/organizations';
+import { getMeetingType, listMeetingTypes, submitMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
+import { createTeam, listHostNames, removeMember } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 let server;

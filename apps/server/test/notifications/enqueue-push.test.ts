@@ -1,7 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { enqueuePush } from '../../src/features/notifications/enqueue-push';
-import { createBooking, createMeetingType, createUser, insertOrganization } from '../support/factories';
+import { createBooking, createMeetingType, createUser } from '../support/factories';
+import { createOrganization } from '../support/organizations';
 import { deliverPushes, registerPushToken } from '../support/pushes';
 import { createTestServer } from '../support/test-server';
 
@@ -14,7 +15,7 @@ beforeEach(async () => {
   server = await createTestServer();
   owner = await createUser(server);
   member = await createUser(server, { displayName: 'Omar Haddad', timeZone: 'Asia/Tokyo' });
-  await insertOrganization(server, owner, { members: [member] });
+  await createOrganization(server, owner, { members: [member] });
   meetingType = await createMeetingType(member);
   await createBooking(server, meetingType, '2027-02-09T01:00:00Z');
   bookingId = (await server.collections.bookings.findOne())._id;

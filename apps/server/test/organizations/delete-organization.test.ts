@@ -1,20 +1,12 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
-import { listClientNames } from '../support/client-factories';
-import { createBooking, createMeetingType, createUser, listSlotTimes } from '../support/factories';
-import {
-  createAfternoonSchedule,
-  createTeam,
-  getErrorCode,
-  insertHourlyBookings,
-  inviteMember,
-  listBookings,
-  listHostNames,
-  listMeetingTypes,
-  listScheduleNames,
-  removeMember,
-  sendWithExpiredDeadline,
-} from '../support/organizations';
+import { getErrorCode } from '../support/api-client';
+import { insertHourlyBookings, listBookings } from '../support/bookings';
+import { listClientNames } from '../support/clients';
+import { createBooking, createMeetingType, createUser, inviteMember, listSlotTimes } from '../support/factories';
+import { listMeetingTypes } from '../support/meeting-types';
+import { createTeam, listHostNames, removeMember, sendWithExpiredDeadline } from '../support/organizations';
+import { createAfternoonSchedule, listScheduleNames } from '../support/schedules';
 import { createTestServer } from '../support/test-server';
 
 test('deleting an organization ends its memberships and invitations', async () => {

@@ -1,9 +1,10 @@
 import { endpoints } from '@repo/contracts';
 import { DAY_MS } from '@repo/time';
 import { expect, test } from 'vitest';
+import { getErrorCode } from '../support/api-client';
 import { findEmailLink } from '../support/emails';
-import { createUser } from '../support/factories';
-import { createTeam, getErrorCode, inviteMember, listRoles, removeMember } from '../support/organizations';
+import { createUser, inviteMember } from '../support/factories';
+import { createTeam, listRoles, removeMember } from '../support/organizations';
 import { deliverPushes, registerPushToken } from '../support/pushes';
 import { createTestServer } from '../support/test-server';
 

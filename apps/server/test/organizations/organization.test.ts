@@ -1,7 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
-import { createMeetingType, createUser } from '../support/factories';
-import { createTeam, getErrorCode, inviteMember, listRoles } from '../support/organizations';
+import { getErrorCode } from '../support/api-client';
+import { createMeetingType, createUser, inviteMember } from '../support/factories';
+import { createTeam, listRoles } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 test('the creator of an organization is its owner, and its handle comes from its name', async () => {

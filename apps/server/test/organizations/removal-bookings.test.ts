@@ -1,17 +1,10 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
+import { getErrorCode } from '../support/api-client';
+import { insertHourlyBookings, listBookings } from '../support/bookings';
 import { findEmail, parseInvitation } from '../support/emails';
 import { createBooking, createMeetingType, createUser } from '../support/factories';
-import {
-  createTeam,
-  getErrorCode,
-  insertHourlyBookings,
-  listBookings,
-  listHostNames,
-  listRoles,
-  removeMember,
-  sendWithExpiredDeadline,
-} from '../support/organizations';
+import { createTeam, listHostNames, listRoles, removeMember, sendWithExpiredDeadline } from '../support/organizations';
 import { deliverPushes, registerPushToken } from '../support/pushes';
 import { createTestServer } from '../support/test-server';
 

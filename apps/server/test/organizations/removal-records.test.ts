@@ -1,19 +1,13 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
-import { listClientNames } from '../support/client-factories';
+import { getErrorCode } from '../support/api-client';
+import { listBookings } from '../support/bookings';
+import { listClientNames } from '../support/clients';
 import { createBooking, createMeetingType, submitBooking } from '../support/factories';
-import {
-  createAfternoonSchedule,
-  createTeam,
-  getErrorCode,
-  listBookings,
-  listHostNames,
-  listMeetingTypes,
-  listRoles,
-  listScheduleNames,
-  removeMember,
-} from '../support/organizations';
+import { listMeetingTypes } from '../support/meeting-types';
+import { createTeam, listHostNames, listRoles, removeMember } from '../support/organizations';
 import { deliverPushes, registerPushToken } from '../support/pushes';
+import { createAfternoonSchedule, listScheduleNames } from '../support/schedules';
 import { createTestServer } from '../support/test-server';
 
 test('after the creator of a two-host type is removed, a new booking has one host and does not reach them', async () => {

@@ -1,15 +1,11 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
-import { createBooking, createMeetingType, createUser } from '../support/factories';
-import {
-  addMember,
-  createAfternoonSchedule,
-  createTeam,
-  getErrorCode,
-  listBookings,
-  listMeetingTypes,
-  listScheduleNames,
-} from '../support/organizations';
+import { getErrorCode } from '../support/api-client';
+import { listBookings } from '../support/bookings';
+import { addMember, createBooking, createMeetingType, createUser } from '../support/factories';
+import { listMeetingTypes, submitMeetingTypeUpdate } from '../support/meeting-types';
+import { createTeam } from '../support/organizations';
+import { createAfternoonSchedule, listScheduleNames } from '../support/schedules';
 import { createTestServer } from '../support/test-server';
 
 /** Creates four meeting types with one booking each, and three custom schedules. */
@@ -88,4 +84,37 @@ test('a meeting type created before joining stays personal, with its later booki
 
   expect(await listMeetingTypes(owner)).toEqual([]);
   expect(await listBookings(owner)).toEqual([]);
+});
+
+test('a booking stays personal when its meeting type moves into the organization', async () => {
+  const server = await createTestServer();
+  const { owner, member } = await createTeam(server);
+  const meetingType = await createMeetingType(member, { scope: 'personal' });
+  await createBooking(server, meetingType, '2027-02-09T10:00:00Z');
+
+  await submitMeetingTypeUpdate(member, meetingType, { scope: 'organization' });
+
+  expect(await listMeetingTypes(owner)).toHaveLength(1);
+  expect(await listBookings(owner)).toEqual([]);
+});
+
+test('a co-host sees none of a participant’s other bookings', async () => {
+  const { member } = await createTeamWithRecords();
+  const { participants } = (await listBookings(member)).find(({ title }) => title === 'Co-hosted');
+
+  const { items } = await member.call(endpoints.listBookings, { query: { clientId: participants[0].clientId } });
+
+  expect(items.map(({ title }) => title)).toEqual(['Co-hosted']);
+});
+
+test('an idempotency key does not replay for another user', async () => {
+  const { owner, admin } = await createTeam(await createTestServer());
+  const { id: meetingTypeId } = await createMeetingType(owner);
+  const request = {
+    body: { meetingTypeId, start: '2027-02-09T10:00:00Z', participant: { name: 'Tom Becker' } },
+    headers: { 'Idempotency-Key': 'key-1' },
+  };
+  await owner.call(endpoints.createBooking, request);
+
+  expect(await getErrorCode(admin, endpoints.createBooking, request)).toBe('slot_unavailable');
 });

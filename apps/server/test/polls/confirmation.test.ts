@@ -1,21 +1,19 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createApiClient } from '../support/api-client';
+import { listBookings } from '../support/bookings';
 import { findEmail, parseInvitation } from '../support/emails';
-import { createBooking, createMeetingType, createUser, insertOrganization } from '../support/factories';
+import { createBooking, createMeetingType, createUser, createVote, submitVote, TOM } from '../support/factories';
 import { submitMeetingTypeUpdate } from '../support/meeting-types';
-import { listBookings } from '../support/organizations';
+import { createOrganization } from '../support/organizations';
 import {
   buildPollSettings,
   CLOSES_AT,
   createPoll,
-  createVote,
   getPollResults,
   insertVotes,
   submitConfirmation,
-  submitVote,
   THURSDAY,
-  TOM,
   TUESDAY,
   WEDNESDAY,
 } from '../support/polls';
@@ -58,7 +56,7 @@ test('a confirmed New York evening is the next morning for a voter in Sydney', a
 
   const email = findEmail(await server.deliverEmails(), 'mei@example.com');
   expect(parseInvitation(email)).toMatchObject({ start: '2027-07-08T22:00:00Z', end: '2027-07-08T23:30:00Z' });
-  expect(email.text).toContain('9 July 2027, 08:00');
+  expect(email.text).toContain('9 July 2027\n08:00');
   expect((await submitVote(server, poll, [start], TOM)).body.error.code).toBe('poll_closed');
 });
 
@@ -126,7 +124,7 @@ test('a candidate without votes cannot be confirmed', async () => {
 
 test('the results flag the host who is no longer free for a candidate', async () => {
   const coHost = await createUser(server, { displayName: 'Rina Shah' });
-  await insertOrganization(server, host, { members: [coHost] });
+  await createOrganization(server, host, { members: [coHost] });
   const poll = await createPoll(host, { hostIds: [host.id, coHost.id] });
   await createBooking(server, await createMeetingType(coHost, { scope: 'personal' }), WEDNESDAY);
 
@@ -175,7 +173,7 @@ test('two concurrent confirmations on two servers make one booking', async () =>
 test('a co-host can confirm, and a member who is no host gets 404', async () => {
   const coHost = await createUser(server, { displayName: 'Rina Shah' });
   const teammate = await createUser(server, { displayName: 'Marco Bianchi' });
-  await insertOrganization(server, host, { members: [coHost, teammate] });
+  await createOrganization(server, host, { members: [coHost, teammate] });
   const poll = await createVotedPoll({ hostIds: [host.id, coHost.id] });
 
   expect((await submitConfirmation(teammate, poll, TUESDAY)).status).toBe(404);

@@ -1,17 +1,15 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createUser } from '../support/factories';
+import { createUser, createVote, TOM } from '../support/factories';
 import { createSharedPageUrl } from '../support/meeting-types';
 import {
   CLOSES_AT,
   createPoll,
-  createVote,
   createVoteLink,
   insertVotes,
   listVoteCounts,
   submitConfirmation,
   THURSDAY,
-  TOM,
   TUESDAY,
   WEDNESDAY,
 } from '../support/polls';
@@ -148,6 +146,12 @@ describe('the personal link', () => {
     const { html } = await server.fetchPage(await createVoteLink(server, poll, [WEDNESDAY]));
 
     expect(listChoices(html, 'checked')).toEqual([WEDNESDAY]);
+  });
+
+  test('is not indexed', async () => {
+    const { html } = await server.fetchPage(await createVoteLink(server, await createPoll(host), [TUESDAY]));
+
+    expect(html).toContain('<meta name="robots" content="noindex"');
   });
 
   test('replaces the choices', async () => {

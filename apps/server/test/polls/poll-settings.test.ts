@@ -1,17 +1,15 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createBooking, createMeetingType, createUser, insertOrganization } from '../support/factories';
-import { getMeetingType, submitMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
-import { listMeetingTypes } from '../support/organizations';
+import { createBooking, createMeetingType, createUser, createVote, TOM } from '../support/factories';
+import { getMeetingType, listMeetingTypes, submitMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
+import { createOrganization } from '../support/organizations';
 import {
   buildPollSettings,
   CLOSES_AT,
   createPoll,
-  createVote,
   listVoteCounts,
   submitConfirmation,
   THURSDAY,
-  TOM,
   TUESDAY,
   WEDNESDAY,
 } from '../support/polls';
@@ -165,7 +163,7 @@ describe('suggestions', () => {
 
   test('do not reveal a teammate’s calendar to a member', async () => {
     const member = await createUser(server, { displayName: 'Rina Shah' });
-    await insertOrganization(server, host, { members: [member] });
+    await createOrganization(server, host, { members: [member] });
 
     expect((await suggestSlots(member, { hostIds: [host.id] })).status).toBe(403);
   });

@@ -1,18 +1,24 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { findEmailLink } from '../support/emails';
-import { buildPublicRequest, createBooking, createMeetingType, createUser, listSlotTimes } from '../support/factories';
+import {
+  buildPublicRequest,
+  createBooking,
+  createMeetingType,
+  createUser,
+  createVote,
+  listSlotTimes,
+  submitVote,
+  TOM,
+} from '../support/factories';
 import {
   CLOSES_AT,
   createPoll,
-  createVote,
   createVoteLink,
   getPollResults,
   insertVotes,
   listVoteCounts,
-  submitVote,
   THURSDAY,
-  TOM,
   TUESDAY,
   WEDNESDAY,
 } from '../support/polls';

@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
 import { createBooking, createHostWithMeetingType, createMeetingType } from '../support/factories';
-import { buildRanges, createSchedule, getGlobalSchedule, updateGlobalSchedule } from '../support/schedule-factories';
+import { buildRanges, createSchedule, getGlobalSchedule, updateGlobalSchedule } from '../support/schedules';
 import { createTestServer } from '../support/test-server';
 
 async function createBookedHost(...starts) {

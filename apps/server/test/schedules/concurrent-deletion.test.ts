@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createHostWithMeetingType } from '../support/factories';
 import { runAfterNextCall } from '../support/interleaving';
 import { submitMeetingType, submitMeetingTypeUpdate } from '../support/meeting-types';
-import { createSchedule } from '../support/schedule-factories';
+import { createSchedule } from '../support/schedules';
 import { createTestServer } from '../support/test-server';
 
 test.each([

@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { expect, test } from 'vitest';
 import { createHostWithMeetingType, createUser, listSlotTimes } from '../support/factories';
-import { buildRanges, updateGlobalSchedule } from '../support/schedule-factories';
+import { buildRanges, updateGlobalSchedule } from '../support/schedules';
 import { createTestServer } from '../support/test-server';
 
 const GOOD_FRIDAY = '2027-03-26';

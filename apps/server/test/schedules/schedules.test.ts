@@ -14,7 +14,7 @@ import {
   createSchedule,
   getGlobalSchedule,
   updateGlobalSchedule,
-} from '../support/schedule-factories';
+} from '../support/schedules';
 import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 

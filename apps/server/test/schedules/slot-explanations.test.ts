@@ -1,7 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { describe, expect, test } from 'vitest';
 import { createBooking, createHostWithMeetingType, createMeetingType, createUser } from '../support/factories';
-import { updateGlobalSchedule } from '../support/schedule-factories';
+import { updateGlobalSchedule } from '../support/schedules';
 import { createTeam } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 

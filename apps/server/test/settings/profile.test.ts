@@ -2,7 +2,8 @@ import { endpoints } from '@repo/contracts';
 import { beforeEach, expect, test } from 'vitest';
 import { createApp } from '../../src/create-app';
 import { RESERVED_HANDLES } from '../../src/features/auth/handles';
-import { createMeetingType, createUser, insertOrganization, listSlotTimes } from '../support/factories';
+import { createMeetingType, createUser, listSlotTimes } from '../support/factories';
+import { createOrganization } from '../support/organizations';
 import { createTestServer } from '../support/test-server';
 
 let server;
@@ -64,7 +65,7 @@ test('a former handle stays reserved', async () => {
 });
 
 test.each(['northlight', 'API'])('the handle %s is taken', async (handle) => {
-  await insertOrganization(server, user);
+  await createOrganization(server, user);
 
   expect((await updateProfile({ handle })).body.error.fields).toEqual(TAKEN_HANDLE_ERRORS);
 });

@@ -5,7 +5,7 @@ import { createTestServer } from '../support/test-server';
 
 /** A pool whose tasks stay in progress until `finishTasks` is called. */
 function createFakeWorkerPool() {
-  const pool = { startedTaskCount: 0, close: async () => {} };
+  const pool = { startedTaskCount: 0 };
   const result = new Promise((resolve) => (pool.finishTasks = () => resolve(new Uint8Array(1))));
   pool.runTask = () => {
     pool.startedTaskCount += 1;

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
+import { createClient } from '../support/clients';
 import { findEmailLink } from '../support/emails';
-import { createBooking, createUser } from '../support/factories';
+import { createUser } from '../support/factories';
 import { createSharingHost, NO_RANGE, POLL_SETTINGS } from '../support/sharing';
 import { createTestServer } from '../support/test-server';
 
@@ -18,14 +19,6 @@ async function deliverShareEmail(settings, body) {
   return { ...email, meetingType };
 }
 
-/** Books a slot, which creates the client Mei Tanaka, and returns the client's id. */
-async function createClient(meetingType, changes = {}) {
-  await createBooking(server, meetingType, '2027-02-20T09:00:00Z');
-  await server.deliverEmails();
-  const client = await server.collections.clients.findOneAndUpdate({}, { $set: { notes: '', ...changes } });
-  return client._id;
-}
-
 test('each recipient gets a separate email, with replies going to the sender', async () => {
   const { sendEmail } = await createSharingHost(server);
 
@@ -39,8 +32,8 @@ test('each recipient gets a separate email, with replies going to the sender', a
 });
 
 test('a picked client who is also typed gets one email', async () => {
-  const { sendEmail, meetingType } = await createSharingHost(server);
-  const clientId = await createClient(meetingType);
+  const { sendEmail, host } = await createSharingHost(server);
+  const { id: clientId } = await createClient(host, { email: 'mei@example.com' });
 
   await sendEmail({ emails: [' Mei@Example.com '], clientIds: [clientId] });
 
@@ -48,8 +41,8 @@ test('a picked client who is also typed gets one email', async () => {
 });
 
 test('a client without an email address is named, and nothing is sent', async () => {
-  const { sendEmail, meetingType } = await createSharingHost(server);
-  const clientId = await createClient(meetingType, { email: null });
+  const { sendEmail, host } = await createSharingHost(server);
+  const { id: clientId } = await createClient(host);
 
   const { body } = await sendEmail({ clientIds: [clientId] });
 
@@ -58,9 +51,9 @@ test('a client without an email address is named, and nothing is sent', async ()
 });
 
 test('another user’s client is not found', async () => {
-  const { sendEmail, meetingType } = await createSharingHost(server);
+  const { sendEmail } = await createSharingHost(server);
   const otherUser = await createUser(server, { displayName: 'Tom Becker' });
-  const clientId = await createClient(meetingType, { ownerId: otherUser.id });
+  const { id: clientId } = await createClient(otherUser, { email: 'mei@example.com' });
 
   expect((await sendEmail({ clientIds: [clientId] })).status).toBe(404);
 });

@@ -1,6 +1,7 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createBooking, createMeetingType, createUser, insertOrganization } from '../support/factories';
+import { createBooking, createMeetingType, createUser } from '../support/factories';
+import { createOrganization } from '../support/organizations';
 import { createSharedLink, createSharingClient, createSharingHost, NO_RANGE, POLL_SETTINGS } from '../support/sharing';
 import { createTestServer } from '../support/test-server';
 
@@ -104,7 +105,7 @@ test.each([
 test('a former member cannot get the link again', async () => {
   const owner = await createUser(server);
   const admin = await createUser(server, { displayName: 'Tom Becker' });
-  await insertOrganization(server, owner, { admins: [admin] });
+  await createOrganization(server, owner, { admins: [admin] });
   const { createLink } = createSharingClient(admin, await createMeetingType(owner, { secret: true }));
   const firstResponse = await createLink();
   await server.collections.memberships.deleteOne({ userId: admin.id });

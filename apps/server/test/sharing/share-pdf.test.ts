@@ -1,17 +1,12 @@
-import { afterAll, beforeEach, expect, test } from 'vitest';
-import { createWorkerPool } from '../../src/adapters/worker-pool';
+import { beforeEach, expect, test } from 'vitest';
 import { createBooking } from '../support/factories';
 import { decodeQrCode, fetchPdf, readPdf } from '../support/pdf';
 import { createSharedLink, NO_RANGE, POLL_SETTINGS } from '../support/sharing';
 import { createTestServer } from '../support/test-server';
 
-// One pool serves the whole file, because a new worker takes seconds to load the renderer.
-const workerPool = createWorkerPool(new URL('../../dev/worker.mjs', import.meta.url));
-afterAll(() => workerPool.close());
-
 let server;
 beforeEach(async () => {
-  server = await createTestServer({ workerPool: { ...workerPool, close: async () => {} } });
+  server = await createTestServer();
 });
 
 async function createPdf(settings, selection) {
@@ -117,5 +112,8 @@ test('the PDF is refused once the range has no free slot', async () => {
   const { link, meetingType } = await createSharedLink(server, { durationMin: 120 }, { rangeEnd: '2027-02-09' });
   await createBooking(server, meetingType, '2027-02-09T09:00:00Z');
 
-  expect((await fetchPdf(server, link)).status).toBe(409);
+  const response = await fetchPdf(server, link);
+
+  expect(response.status).toBe(409);
+  expect(await response.text()).toContain('No free times');
 });

@@ -1,7 +1,14 @@
 import { endpoints } from '@repo/contracts';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildStart, getBooking, listRescheduleTimes, TOM } from '../support/bookings';
-import { createBooking, createMeetingType, listSlotTimes, setDailyHours, submitBooking } from '../support/factories';
+import { buildStart, getBooking, listRescheduleTimes, occupyHost } from '../support/bookings';
+import {
+  createBooking,
+  createMeetingType,
+  listSlotTimes,
+  setDailyHours,
+  submitBooking,
+  TOM,
+} from '../support/factories';
 import { createTeam } from '../support/organizations';
 import { createTestServer, startServerInstance } from '../support/test-server';
 
@@ -17,10 +24,6 @@ async function createTeamType(hostMode) {
   await setDailyHours(server, member, '10:00-14:00');
   const meetingType = await createMeetingType(owner, { hostIds: [owner.id, member.id], hostMode });
   return { owner, member, meetingType };
-}
-
-async function occupyHost(host, time) {
-  await createBooking(server, await createMeetingType(host, { scope: 'personal' }), buildStart(time), TOM);
 }
 
 async function bookAndListHosts(viewer, meetingType, start) {
@@ -46,7 +49,7 @@ describe('a collective type', () => {
   test('loses a slot to any host’s personal booking', async () => {
     const { member, meetingType } = await createTeamType('collective');
 
-    await occupyHost(member, '10:00');
+    await occupyHost(server, member, '10:00');
 
     expect(await listSlotTimes(server, meetingType)).toEqual(['11:00']);
   });
@@ -77,7 +80,7 @@ describe('a round-robin type', () => {
 
   test('skips a busy host', async () => {
     const { owner, meetingType } = await createTeamType('round_robin');
-    await occupyHost(owner, '10:00');
+    await occupyHost(server, owner, '10:00');
 
     expect(await bookAndListHosts(owner, meetingType, buildStart('10:00'))).toEqual(['Rina Shah']);
   });

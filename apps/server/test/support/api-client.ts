@@ -23,3 +23,8 @@ export function createApiClient(serverUrl, accessToken = '') {
 
   return { send: sendRequest, call: callEndpoint };
 }
+
+/** Resolves to the error code of a refused request. */
+export async function getErrorCode(user, endpoint, request) {
+  return (await user.send(endpoint, request)).body.error?.code;
+}

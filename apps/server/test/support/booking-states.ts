@@ -1,16 +1,14 @@
 import { endpoints } from '@repo/contracts';
 import { execFile } from 'node:child_process';
 import { resolve } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { waitUntil } from './wait-until';
 
-const POLL_INTERVAL_MS = 50;
-
-async function waitForDeliveries(host, id) {
-  const { history } = await host.call(endpoints.getBooking, { params: { id } });
-  if (history[0].emails.every(({ status }) => status === 'sent')) return;
-  await sleep(POLL_INTERVAL_MS);
-  await waitForDeliveries(host, id);
+function waitForDeliveries(host, id) {
+  return waitUntil(`the emails of bookingId=${id} are sent`, async () => {
+    const { history } = await host.call(endpoints.getBooking, { params: { id } });
+    return history[0].emails.every(({ status }) => status === 'sent');
+  });
 }
 
 /** Returns a function that makes a booking `ended` or `undelivered` in the database of the dev server of `suiteName`. */

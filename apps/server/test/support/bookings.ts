@@ -1,8 +1,8 @@
 import { endpoints } from '@repo/contracts';
+import { HOUR_MS } from '@repo/time';
 import { findEmail, findEmailLink } from './emails';
-import { createBooking, createHostWithMeetingType } from './factories';
+import { createBooking, createHostWithMeetingType, createMeetingType, TOM } from './factories';
 
-export const TOM = { name: 'Tom Becker', email: 'tom@example.com' };
 export const GROUP_SETTINGS = { name: 'Workshop', kind: 'group', maxParticipants: 3 };
 
 /** Converts 'HH:mm' in UTC on the tests' usual date to an instant. */
@@ -52,4 +52,27 @@ export function listParticipantNames({ participants }) {
 /** Lists emails as 'mei@example.com REQUEST', sorted. */
 export function listInvitationMethods(emails) {
   return emails.map(({ to, invitation }) => `${to} ${invitation.method}`).sort();
+}
+
+export async function listBookings(viewer, filter = 'upcoming') {
+  return (await viewer.call(endpoints.listBookings, { query: { filter } })).items;
+}
+
+/** Books the meeting type once, and copies that booking to each of `count - 1` following hours. */
+export async function insertHourlyBookings(server, meetingType, count) {
+  await createBooking(server, meetingType, '2027-02-09T10:00:00Z');
+  const booking = await server.collections.bookings.findOne({ meetingTypeId: meetingType.id });
+  const copies = Array.from({ length: count - 1 }, (_, index) => ({
+    ...booking,
+    _id: `${booking._id}-${index}`,
+    start: new Date(booking.start.getTime() + (index + 1) * HOUR_MS),
+    end: new Date(booking.end.getTime() + (index + 1) * HOUR_MS),
+  }));
+  await server.collections.bookings.insertMany(copies);
+  await server.deliverEmails();
+}
+
+/** Makes `host` busy for an hour from `time`, with a personal booking. */
+export async function occupyHost(server, host, time) {
+  await createBooking(server, await createMeetingType(host, { scope: 'personal' }), buildStart(time), TOM);
 }

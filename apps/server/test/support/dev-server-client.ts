@@ -1,11 +1,8 @@
 import { endpoints } from '@repo/contracts';
 import { addDays, getLocalDate, getWeekday } from '@repo/time';
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient } from './api-client';
-
-const EMAIL_TIMEOUT_MS = 20_000;
-const POLL_INTERVAL_MS = 50;
+import { waitUntil } from './wait-until';
 
 /** Drives a running dev server from outside, for screen and browser tests. It runs on the real clock. */
 export function createDevServerClient(url) {
@@ -13,15 +10,13 @@ export function createDevServerClient(url) {
   const returnedIndexes = new Set();
 
   /** Resolves to the next email to `address` whose subject matches, and that no earlier call returned. */
-  async function waitForEmail(address, subjectPattern = /./) {
-    for (const deadline = Date.now() + EMAIL_TIMEOUT_MS; Date.now() < deadline; await sleep(POLL_INTERVAL_MS)) {
+  function waitForEmail(address, subjectPattern = /./) {
+    return waitUntil(`an email to address=${address} matches ${subjectPattern}`, async () => {
       const emails = await (await fetch(`${url}/dev/inbox/messages?to=${encodeURIComponent(address)}`)).json();
       const email = emails.find(({ index, subject }) => !returnedIndexes.has(index) && subjectPattern.test(subject));
-      if (!email) continue;
-      returnedIndexes.add(email.index);
+      if (email) returnedIndexes.add(email.index);
       return email;
-    }
-    throw new Error(`no email to address=${address} matched ${subjectPattern} within ${EMAIL_TIMEOUT_MS} ms`);
+    });
   }
 
   async function waitForVerification(address) {

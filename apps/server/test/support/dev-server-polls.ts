@@ -1,5 +1,4 @@
-import { endpoints } from '@repo/contracts';
-import { buildPublicRequest, createMeetingType } from './api-factories';
+import { createMeetingType, createVote } from './api-factories';
 
 // These factories run against a dev server on the real clock, for screen and browser tests.
 
@@ -19,8 +18,7 @@ export async function createOpenPoll(server, host, { maxVotesPerInvitee = 2, ...
 /** Votes as `name` from a new email address, and resolves to that address. */
 export async function voteAs(server, poll, name, slotStarts, voter = {}) {
   const email = server.createEmailAddress('voter');
-  const body = { slotStarts, name, email, timeZone: 'UTC', ...voter };
-  await server.call(endpoints.createPublicVote, { ...buildPublicRequest(poll), body });
+  await createVote(server, poll, slotStarts, { name, email, timeZone: 'UTC', ...voter });
   return email;
 }
 

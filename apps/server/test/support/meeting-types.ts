@@ -23,3 +23,7 @@ export async function createSharedPageUrl(user, { id }) {
   const { url } = await user.call(endpoints.createShareLink, { params: { id }, body });
   return `${url}?tz=UTC`;
 }
+
+export async function listMeetingTypes(viewer) {
+  return (await viewer.call(endpoints.listMeetingTypes)).items;
+}

@@ -1,13 +1,11 @@
 import { endpoints } from '@repo/contracts';
 import { findEmail, findEmailLink } from './emails';
-import { buildPublicRequest, createMeetingType } from './factories';
+import { createMeetingType, createVote } from './factories';
 
 export const TUESDAY = '2027-02-09T10:00:00.000Z';
 export const WEDNESDAY = '2027-02-10T14:00:00.000Z';
 export const THURSDAY = '2027-02-11T20:00:00.000Z';
 export const CLOSES_AT = '2027-02-08T12:00:00.000Z';
-
-export const TOM = { name: 'Tom Becker', email: 'tom@example.com' };
 
 export function buildPollSettings(settings = {}) {
   return { candidateSlots: [TUESDAY, WEDNESDAY, THURSDAY], maxVotesPerInvitee: 2, closesAt: CLOSES_AT, ...settings };
@@ -15,20 +13,6 @@ export function buildPollSettings(settings = {}) {
 
 export function createPoll(host, { poll, ...settings } = {}) {
   return createMeetingType(host, { name: 'Planning', kind: 'poll', poll: buildPollSettings(poll), ...settings });
-}
-
-function buildVoteRequest(poll, slotStarts, voter) {
-  const body = { slotStarts, name: 'Mei Tanaka', email: 'mei@example.com', timeZone: 'Europe/London', ...voter };
-  return { ...buildPublicRequest(poll), body };
-}
-
-/** Votes and resolves to `{ status, body }`. */
-export function submitVote(server, poll, slotStarts, voter) {
-  return server.send(endpoints.createPublicVote, buildVoteRequest(poll, slotStarts, voter));
-}
-
-export function createVote(server, poll, slotStarts, voter) {
-  return server.call(endpoints.createPublicVote, buildVoteRequest(poll, slotStarts, voter));
 }
 
 /** Votes as Mei and resolves to the personal link from her email. */

@@ -1,10 +1,10 @@
 import { endpoints } from '@repo/contracts';
-import { createBooking, createMeetingType } from './api-factories';
+import { addMember, createBooking, createMeetingType, inviteMember } from './api-factories';
 
 // These factories take a dev server client, so screen and browser tests share them.
 
 export function inviteAccount(admin, { email }, role = 'member') {
-  return admin.call(endpoints.inviteMember, { body: { email, role } });
+  return inviteMember(admin, email, role);
 }
 
 export async function createOwnerAccount(server, organizationName = 'Northlight') {
@@ -16,8 +16,7 @@ export async function createOwnerAccount(server, organizationName = 'Northlight'
 export async function createTeammateAccount(server, owner, { displayName = 'Rina Shah', role = 'member' } = {}) {
   const email = server.createEmailAddress(displayName.split(' ')[0].toLowerCase());
   const teammate = await server.createAccount({ displayName, email });
-  const { id } = await inviteAccount(owner, teammate, role);
-  await teammate.call(endpoints.acceptInvitation, { params: { id } });
+  await addMember(owner, teammate, role);
   return teammate;
 }
 

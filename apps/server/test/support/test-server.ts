@@ -1,5 +1,5 @@
 import { afterAll, onTestFinished } from 'vitest';
-import { createDevConfig, createDevDependencies } from '../../dev/dev-dependencies';
+import { createDevConfig, createDevDependencies, createDevWorkerPool } from '../../dev/dev-dependencies';
 import { createContext } from '../../src/context';
 import { createApp } from '../../src/create-app';
 import { connectDatabase } from '../../src/database/connect-database';
@@ -23,7 +23,9 @@ async function dropTtlIndexes(database) {
 export const mongodbUrl = buildTestDatabaseUrl(process.env.VITEST_POOL_ID);
 const database = await connectDatabase(mongodbUrl);
 await dropTtlIndexes(database);
-afterAll(() => database.client.close());
+// One pool serves all tests of a file, because a new worker takes seconds to load the TypeScript source.
+const workerPool = createDevWorkerPool();
+afterAll(() => Promise.all([database.client.close(), workerPool.close()]));
 
 function createTestClock() {
   let now = new Date(INITIAL_NOW);
@@ -35,11 +37,16 @@ function createTestClock() {
 }
 
 /** Starts another server instance on the current test's database. It stops when the test ends. */
-export async function startServerInstance({ settings = {}, ...overrides } = {}) {
+export async function startServerInstance({ settings = {}, clock = createTestClock(), ...overrides } = {}) {
   const config = createDevConfig({ PUBLIC_URL: 'https://book.example.com', LOG_LEVEL: 'error', ...settings });
-  const context = createContext({ ...createDevDependencies(config), database, clock: createTestClock(), ...overrides });
+  const context = createContext({
+    ...createDevDependencies(config, clock),
+    database,
+    workerPool: { ...workerPool },
+    ...overrides,
+  });
   const httpServer = await startHttpServer(createApp(context), { port: 0, host: '127.0.0.1' });
-  onTestFinished(() => Promise.all([httpServer.close(), context.workerPool.close()]));
+  onTestFinished(() => httpServer.close());
   const url = `http://127.0.0.1:${httpServer.port}`;
 
   /** Requests a public page. `form` makes it a POST. `pathOrUrl` may be a link from an email. */

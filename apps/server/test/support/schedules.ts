@@ -22,3 +22,13 @@ export async function updateGlobalSchedule(user, changes) {
   const schedule = await getGlobalSchedule(user);
   return user.call(endpoints.updateSchedule, { params: { id: schedule.id }, body: { ...schedule, ...changes } });
 }
+
+/** Creates a custom schedule that is open on Tuesdays, such as 2027-02-09, from 13:00 to 15:00. */
+export function createAfternoonSchedule(user, settings = {}) {
+  return createSchedule(user, { name: 'Afternoons', weekly: { 2: buildRanges('13:00-15:00') }, ...settings });
+}
+
+export async function listScheduleNames(viewer) {
+  const { items } = await viewer.call(endpoints.listSchedules);
+  return items.filter(({ isGlobal }) => !isGlobal).map(({ name }) => name);
+}
