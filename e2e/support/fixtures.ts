@@ -1,4 +1,4 @@
-import { test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { createDevServerClient } from '../../apps/server/test/support/dev-server-client';
 import { API_URL } from './addresses';
 
@@ -39,11 +39,25 @@ export function getField(page, label) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 }
 
+/** A render during the change can make the app miss the media query's event, so the change is retried. */
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  await expect(async () => {
+    if ((await page.getByTestId(`${otherScheme}-theme`).count()) > 0) {
+      await page.emulateMedia({ colorScheme: otherScheme });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.emulateMedia({ colorScheme });
+    }
+    await expect(page.getByTestId(`${otherScheme}-theme`)).toHaveCount(0, { timeout: 1000 });
+  }).toPass();
+}
+
 /** Waits for `readyText`, then writes `screenshots/<name>.light.png` and `.dark.png`. */
 export async function captureScreen(page, name, readyText) {
   await page.getByText(readyText).filter({ visible: true }).first().waitFor();
   for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await page.evaluate(() =>
       document.fonts.ready.then(
         () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 /**
  * Gives the safe area, the header buttons and the switches the measurements that they have on iOS.
@@ -21,7 +21,7 @@ const PHONE_CSS = `
 /** Shows the app with a phone's width and safe area. */
 export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
   return (
-    <View style={styles.frame}>
+    <View testID={`${useColorScheme()}-theme`} style={styles.frame}>
       <style>{PHONE_CSS}</style>
       {children}
       <View style={styles.cameraCutout} />
