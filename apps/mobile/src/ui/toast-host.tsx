@@ -6,8 +6,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useEffect, useId, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 import { Column } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACING, useTheme } from './theme';
@@ -20,15 +20,10 @@ const ICONS = { success: CircleCheck, error: CircleAlert, offline: WifiOff };
 /** The height of a tab bar, a selection bar, or the button at the end of a sheet. */
 export const BAR_CLEARANCE = 66;
 
-/** Dark in both themes. A tap dismisses it. */
-function ToastCard({ kind = 'success', title, message, action, hideAt }: Toast): ReactNode {
+/** Dark in both themes. A tap or a swipe dismisses it. */
+function ToastCard({ kind = 'success', title, message, action }: Toast): ReactNode {
   const backgroundColor = useTheme().scheme === 'dark' ? DARK_COLORS.surfaceRaised : LIGHT_COLORS.text;
   const Glyph = ICONS[kind];
-
-  useEffect(() => {
-    const timer = setTimeout(hideToast, hideAt - Date.now());
-    return () => clearTimeout(timer);
-  }, [hideAt]);
 
   function runAction(): void {
     hideToast();
@@ -59,16 +54,34 @@ function ToastCard({ kind = 'success', title, message, action, hideAt }: Toast):
   );
 }
 
+const TOAST_CONFIG: ToastConfig = { card: ({ props }) => <ToastCard {...(props as Toast)} /> };
+
+/** Only the active host mounts the library's component, because with several it picks the one that rendered last. */
 function ToastLayer({ hostId, clearance }: { hostId?: string; clearance: number }): ReactNode {
   const toast = useHostedToast(hostId);
   const insets = useSafeAreaInsets();
-  const bottom = useBottomInset() + clearance + SPACING.md;
+  const bottomOffset = useBottomInset() + clearance + SPACING.md;
+
+  useEffect(() => {
+    if (!toast) return;
+    ToastMessage.show({
+      type: 'card',
+      props: toast,
+      position: 'bottom',
+      bottomOffset,
+      autoHide: false,
+      avoidKeyboard: false,
+      onHide: hideToast,
+    });
+    const timer = setTimeout(hideToast, toast.hideAt - Date.now());
+    return () => clearTimeout(timer);
+  }, [toast, bottomOffset]);
+
   if (!toast) return null;
+  // The library avoids the keyboard only on iOS.
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.layer, { bottom }]}>
-      <Animated.View entering={FadeInDown.duration(180)}>
-        <ToastCard {...toast} />
-      </Animated.View>
+    <KeyboardStickyView offset={{ opened: insets.bottom }} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <ToastMessage config={TOAST_CONFIG} position="bottom" />
     </KeyboardStickyView>
   );
 }
@@ -89,8 +102,9 @@ export function ToastHost({ clearance = 0 }: { clearance?: number }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   card: {
+    alignSelf: 'stretch',
+    marginHorizontal: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
