@@ -75,7 +75,7 @@ test('overlapping hours are an error beside their day, and are not saved', async
   await pressButton('Done');
   await pressButton('Save');
 
-  await screen.findByText('Not saved');
+  await screen.findByText('Check what you entered');
   expect(screen.getByRole('alert', { name: 'These hours overlap.' })).toBeOnTheScreen();
   expect((await listSchedules(account))[0].weekly[1]).toEqual([{ start: '09:00', end: '17:00' }]);
 });

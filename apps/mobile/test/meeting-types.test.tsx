@@ -108,7 +108,7 @@ test('a participant limit out of range is an error beside its field and in a toa
   await pressButton('Save');
 
   expect(await screen.findByRole('alert', { name: 'Enter 1 to 50 people.' })).toBeOnTheScreen();
-  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByText('Check what you entered')).toBeOnTheScreen();
 });
 
 test('an address does not become the video link when the location kind changes', async () => {

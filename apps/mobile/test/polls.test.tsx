@@ -85,6 +85,18 @@ test('a confirmed removal is saved without a second question', async () => {
   expect(device.state.confirmations).toHaveLength(1);
 });
 
+test('saving does not reopen a poll that was closed while the editor was open', async () => {
+  const { account, poll } = await createPollWithVote();
+  await renderApp({ account, path: `/meeting-types/${poll.id}/edit` });
+  await typeText('Name', 'Autumn planning');
+  await account.call(endpoints.closePoll, { params: { id: poll.id } });
+
+  await pressButton('Save');
+
+  await screen.findByText('Poll saved');
+  expect((await account.call(endpoints.getPollResults, { params: { id: poll.id } })).status).toBe('closed');
+});
+
 describe('a vote that arrives for a removed candidate before the save', () => {
   async function removeCandidateThenVote() {
     const account = await server.createAccount();

@@ -61,7 +61,7 @@ test('an invalid modal form shows a toast', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Check what you entered')).toBeOnTheScreen();
 });
 
 test('cancelling a changed form asks before it discards the change', async () => {

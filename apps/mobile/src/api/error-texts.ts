@@ -14,7 +14,7 @@ export const ERROR_TEXTS: Record<RequestErrorCode, ErrorText> = {
   invalid_response: { title: 'Something went wrong', message: 'If it keeps happening, update the app.' },
   internal_error: { title: 'Something went wrong', message: TRY_AGAIN },
   service_unavailable: { title: 'The server is busy', message: TRY_AGAIN },
-  validation_failed: { title: 'Not saved', message: 'Check what you entered.' },
+  validation_failed: { title: 'Check what you entered', message: 'Something is missing or not valid.' },
   invalid_code: { title: 'Wrong code', message: 'That code is wrong or has expired.' },
   link_expired: { title: 'This link has expired', message: 'Ask for a new email and try again.' },
   limit_exceeded: { title: 'Limit reached', message: 'Remove something first.' },

@@ -1,5 +1,6 @@
 import { useState, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { ERROR_TEXTS } from '../api/error-texts';
 import { useDeviceServices } from '../device/device-services';
 import { TextButton } from './button';
 import { ScrollContent } from './scroll-content';
@@ -39,7 +40,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   async function saveForm(): Promise<void> {
     // The invalid field may be scrolled out of view, so a toast repeats its message.
     const message = form.findValidationMessage();
-    if (message) showToast({ kind: 'error', title: 'Not saved', message });
+    if (message) showToast({ kind: 'error', title: ERROR_TEXTS.validation_failed.title, message });
     setIsSaved(await form.submit());
   }
 

@@ -3,7 +3,7 @@ import type { Resource } from '../../api/query-client';
 import { useApiMutation, type ApiMutation } from '../../api/use-api-mutation';
 import { useApiQuery, type ApiQuery } from '../../api/use-api-query';
 
-const DEPENDENT_RESOURCES: Resource[] = ['meetingTypes', 'polls', 'schedules', 'slots'];
+const DEPENDENT_RESOURCES: Resource[] = ['meetingTypes', 'bookings', 'polls', 'schedules', 'slots'];
 
 export function useMeetingTypesQuery(): ApiQuery<typeof endpoints.listMeetingTypes> {
   return useApiQuery('meetingTypes', endpoints.listMeetingTypes, {}, { isPersisted: true });

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../ui/card';
 import { FormTextField } from '../../ui/form-fields';
 import { FormScreen } from '../../ui/form-screen';
-import { QueryView } from '../../ui/query-view';
-import { ModalScreen } from '../../ui/stack-screen';
+import { PendingModalScreen } from '../../ui/pending-modal-screen';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { HandleSection } from '../settings/handle-section';
 import { useOrganizationMutation, useOrganizationQuery } from './queries';
@@ -32,9 +31,5 @@ function OrganizationForm({ organization: { name, handle, profileUrl } }: { orga
 export function OrganizationEditor(): ReactNode {
   const query = useOrganizationQuery();
   if (query.data) return <OrganizationForm organization={query.data} />;
-  return (
-    <ModalScreen title={TITLE}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </ModalScreen>
-  );
+  return <PendingModalScreen title={TITLE} query={query} />;
 }

@@ -1,7 +1,8 @@
-import type { MeetingType, MeetingTypeInput } from '@repo/contracts';
+import type { MeetingType, MeetingTypeInput, PollInput } from '@repo/contracts';
 import { showToast } from '../../../ui/toast';
 import { useSchemaForm, type SchemaForm } from '../../../ui/use-schema-form';
 import { useNewVotesGuard } from '../../polls/editor/use-new-votes-guard';
+import { useFetchPollResultsMutation } from '../../polls/queries';
 import { useCopyLink } from '../../sharing/use-copy-link';
 import { useCreateMeetingTypeMutation, useUpdateMeetingTypeMutation } from '../queries';
 import { meetingTypeFormSchema, type MeetingTypeFormValues } from './meeting-type-form';
@@ -13,6 +14,7 @@ export function useMeetingTypeForm(
 ): SchemaForm<MeetingTypeFormValues, MeetingTypeInput> {
   const createMutation = useCreateMeetingTypeMutation();
   const updateMutation = useUpdateMeetingTypeMutation();
+  const fetchPollResults = useFetchPollResultsMutation();
   const askForStartsToRestore = useNewVotesGuard(meetingType);
   const copyLink = useCopyLink();
   const form = useSchemaForm({ schema: meetingTypeFormSchema, defaultValues, onSubmit: saveMeetingType });
@@ -25,15 +27,23 @@ export function useMeetingTypeForm(
     });
   }
 
-  async function saveMeetingType(body: MeetingTypeInput): Promise<boolean> {
-    if (body.poll) {
-      const { candidateSlots } = body.poll;
-      const restoredStarts = await askForStartsToRestore(candidateSlots);
-      if (restoredStarts.length > 0) {
-        form.setValue('poll.candidateSlots', [...candidateSlots, ...restoredStarts].sort(), { shouldDirty: true });
-        return false;
-      }
+  /** Reconciles `poll` with what happened to it while the editor was open. Returns undefined when the user declines. */
+  async function mergeLatestPoll(id: string, poll: PollInput): Promise<PollInput | undefined> {
+    const latestResults = await fetchPollResults.mutateAsync({ params: { id } });
+    const restoredStarts = await askForStartsToRestore(latestResults, poll.candidateSlots);
+    if (restoredStarts.length > 0) {
+      form.setValue('poll.candidateSlots', [...poll.candidateSlots, ...restoredStarts].sort(), { shouldDirty: true });
+      return undefined;
     }
+    // An unchanged closing time must not reopen a poll that a co-host has closed.
+    const isClosingTimeUnchanged = poll.closesAt === form.formState.defaultValues?.poll?.closesAt;
+    return isClosingTimeUnchanged ? { ...poll, closesAt: latestResults.closesAt } : poll;
+  }
+
+  async function saveMeetingType(input: MeetingTypeInput): Promise<boolean> {
+    const poll = input.poll && meetingType?.poll ? await mergeLatestPoll(meetingType.id, input.poll) : input.poll;
+    if (input.poll && !poll) return false;
+    const body = { ...input, poll };
     const savedType = await (meetingType
       ? updateMutation.mutateAsync({ params: { id: meetingType.id }, body })
       : createMutation.mutateAsync({ body }));

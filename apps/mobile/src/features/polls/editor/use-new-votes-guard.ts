@@ -1,23 +1,21 @@
-import type { MeetingType } from '@repo/contracts';
+import type { MeetingType, PollResults } from '@repo/contracts';
 import { formatCount } from '@repo/time';
 import { useState } from 'react';
 import { useDeviceServices } from '../../../device/device-services';
 import { useViewerTimeFormatter } from '../../auth/current-user';
-import { useFetchPollResultsMutation } from '../queries';
 
 /**
  * A save deletes the votes of each candidate that it drops, including votes that arrived after the editor opened.
  * The returned function asks about those, and resolves to the dropped starts that the user chose to keep.
  */
-export function useNewVotesGuard(meetingType?: MeetingType): (candidateSlots: string[]) => Promise<string[]> {
+export function useNewVotesGuard(
+  meetingType?: MeetingType,
+): (latestResults: PollResults, candidateSlots: string[]) => Promise<string[]> {
   const { confirmAction } = useDeviceServices();
   const { formatDateTime } = useViewerTimeFormatter();
-  const fetchResults = useFetchPollResultsMutation();
   const [initialVoteCounts] = useState(meetingType?.poll?.voteCounts ?? {});
 
-  return async function askForStartsToRestore(candidateSlots) {
-    if (!meetingType?.poll) return [];
-    const { candidates } = await fetchResults.mutateAsync({ params: { id: meetingType.id } });
+  return async function askForStartsToRestore({ candidates }, candidateSlots) {
     const affectedCandidates = candidates.filter(
       ({ start, voterIds }) => !candidateSlots.includes(start) && voterIds.length > (initialVoteCounts[start] ?? 0),
     );
