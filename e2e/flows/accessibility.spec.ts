@@ -33,8 +33,6 @@ test('axe finds no violation on any public page or email, in either theme', asyn
   for (const visitPages of [visitBookingPages, visitManagePages, visitPollPages, visitTeamPages]) {
     await visitPages(page, expectNoViolation);
   }
-  await page.goto(`${server.url}/auth/link?token=unused`);
-  await expectNoViolation('pages/open-the-app', 'Open the app');
 });
 
 test('typing in the time zone selector changes the zone only on Apply', async ({ page }) => {

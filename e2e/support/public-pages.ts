@@ -57,6 +57,11 @@ export async function visitBookingPages(page, inspectPage, names = USUAL_NAMES) 
   await inspectPage('pages/confirmation', 'You’re booked');
   await openEmail(page, email, /^Confirmed/);
   await inspectPage('emails/confirmation', 'You’re booked');
+  const [rangeStart, rangeEnd] = [0, 1].map((dayOffset) => server.getNextMondayAt('00:00', dayOffset).slice(0, 10));
+  const shareInput = { rangeStart, rangeEnd, timeZone: 'Europe/Berlin', emails: [email] };
+  await host.call(endpoints.sendShareEmail, { params: { id: group.id }, body: shareInput });
+  await openEmail(page, email, /^Pick a time/);
+  await inspectPage('emails/shared-slots', 'shared these times');
   await page.goto(`${server.url}/nobody`);
   await inspectPage('pages/not-found', 'Page not found');
 }
@@ -135,4 +140,9 @@ export async function visitTeamPages(page, inspectPage, names = USUAL_NAMES) {
   await inspectPage('emails/invitation', 'Your role');
   await getControl(page, 'View invitation', 'link').click();
   await inspectPage('pages/invitation', 'Join your team');
+  await server.call(endpoints.requestVerification, { body: { email: member.email } });
+  await openEmail(page, member.email, /^\d{6} /);
+  await inspectPage('emails/sign-in-code', 'Your sign-in code');
+  await getControl(page, 'Sign in', 'link').click();
+  await inspectPage('pages/open-the-app', 'Continue in the app');
 }

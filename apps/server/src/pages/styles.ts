@@ -79,7 +79,7 @@ const FORM_STYLES = `
 .field { display: grid; gap: 6px }
 .field label { font-size: 14px; font-weight: 600 }
 .field label .muted { font-weight: 400 }
-.field input, .field textarea { width: 100%; padding: 13px 14px; border: 1px solid var(--border); border-radius: ${RADIUS.control}px; background: var(--surface); outline-offset: -1px; resize: vertical }
+.field input, .field textarea { width: 100%; padding: 13px 14px; border: 1px solid color-mix(in srgb, var(--textMuted) 45%, transparent); border-radius: ${RADIUS.control}px; background: var(--surface); outline-offset: -1px; resize: vertical }
 .field ::placeholder { color: var(--textMuted) }
 .field [aria-invalid] { border-color: var(--danger); outline-color: var(--danger) }
 .error { color: var(--danger); font-size: 14px }
@@ -107,7 +107,7 @@ a.day:hover, a.day[aria-current] { background: var(--accent); color: var(--onAcc
 .segments a { padding: 8px 11px; border-radius: 9px }
 .segments [aria-current] { background: var(--surfaceRaised); color: var(--text); font-weight: 600 }
 .slots { display: grid; grid-template-columns: repeat(auto-fill, minmax(104px, 1fr)); gap: 8px; align-content: start }
-.slot { flex-direction: column; gap: 0; min-height: 44px; padding: 6px 4px; border: 1px solid var(--border); background: var(--surface); font-variant-numeric: tabular-nums }
+.slot { flex-direction: column; gap: 0; min-height: 44px; padding: 6px 4px; border: 1px solid color-mix(in srgb, var(--textMuted) 30%, transparent); background: var(--surface); font-variant-numeric: tabular-nums }
 .slot:hover { border-color: var(--accent); color: var(--accent) }
 .slot small { font-size: 12px; line-height: 16px; font-weight: 500 }
 .no-slots { display: grid; justify-items: center; gap: 12px; margin: auto 0; text-align: center }
