@@ -12,7 +12,7 @@ const SAMPLE_CONTACTS: DeviceContact[] = [
 ];
 
 /** What the fake phone is like, and what the app has done with it. Tests read and change it. */
-export interface FakeDeviceState {
+interface FakeDeviceState {
   locale: DeviceLocale;
   storedEntries: Record<string, string>;
   installedUrlSchemes: string[];
@@ -29,7 +29,7 @@ export interface FakeDeviceState {
   monitoredUserId: string | null;
 }
 
-export interface FakeDeviceServices extends DeviceServices {
+interface FakeDeviceServices extends DeviceServices {
   state: FakeDeviceState;
   push: FakePushService;
   setOnline: (isOnline: boolean) => void;

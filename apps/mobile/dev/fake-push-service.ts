@@ -29,7 +29,7 @@ export function createFakePushService(): FakePushService {
       service.isRegistered = true;
       return service.token;
     },
-    unregister: async () => void (service.isRegistered = false),
+    unregisterDevice: async () => void (service.isRegistered = false),
     subscribeToReceived(listener) {
       receivedListeners.add(listener);
       return () => receivedListeners.delete(listener);

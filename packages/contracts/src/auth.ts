@@ -22,7 +22,7 @@ export const verificationCodeSchema = v.pipe(
   v.regex(/^\d{6}$/, 'Enter the 6-digit code.'),
 );
 
-export const verificationPurposeSchema = v.picklist(['sign_in', 'password_reset']);
+const verificationPurposeSchema = v.picklist(['sign_in', 'password_reset']);
 export type VerificationPurpose = v.InferOutput<typeof verificationPurposeSchema>;
 
 export const sessionTokensSchema = v.object({ accessToken: v.string(), refreshToken: v.string() });

@@ -34,7 +34,7 @@ export const bookingOffsetSchema = v.pipe(
 );
 export type BookingOffset = v.InferOutput<typeof bookingOffsetSchema>;
 
-export const bulkItemResultSchema = v.object({
+const bulkItemResultSchema = v.object({
   bookingId: v.string(),
   /** Null when the item succeeded. */
   errorCode: v.nullable(errorCodeSchema),

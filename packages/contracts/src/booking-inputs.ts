@@ -13,7 +13,7 @@ import {
 import { LIMITS } from './limits';
 import { locationInputSchema } from './locations';
 
-export const bookingFilterSchema = v.picklist(['upcoming', 'past', 'cancelled']);
+const bookingFilterSchema = v.picklist(['upcoming', 'past', 'cancelled']);
 export type BookingFilter = v.InferOutput<typeof bookingFilterSchema>;
 
 export const bookingListQuerySchema = v.object({

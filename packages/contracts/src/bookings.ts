@@ -3,7 +3,7 @@ import { locationSchema } from './locations';
 import { colorSchema, meetingKindSchema } from './meeting-types';
 import { hostSchema } from './users';
 
-export const participantSchema = v.object({
+const participantSchema = v.object({
   id: v.string(),
   clientId: v.string(),
   name: v.string(),
@@ -16,13 +16,13 @@ export const participantSchema = v.object({
 });
 export type Participant = v.InferOutput<typeof participantSchema>;
 
-export const emailDeliverySchema = v.object({
+const emailDeliverySchema = v.object({
   id: v.string(),
   recipientName: v.string(),
   status: v.picklist(['pending', 'sent', 'failed']),
 });
 
-export const historyEntrySchema = v.object({
+const historyEntrySchema = v.object({
   id: v.string(),
   at: v.string(),
   /** The name of the person who acted. */

@@ -34,7 +34,7 @@ export const calendarFeedInputSchema = v.object({
 export type CalendarFeedInput = v.InferOutput<typeof calendarFeedInputSchema>;
 
 /** Why a sync failed. The app derives the user's text from it. */
-export const feedErrorCodeSchema = v.picklist([
+const feedErrorCodeSchema = v.picklist([
   // DNS, connection or TLS failure.
   'unreachable',
   // The URL or a redirect is not HTTPS, or its host has no public IP address.

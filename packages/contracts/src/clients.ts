@@ -60,7 +60,7 @@ export const clientSummarySchema = v.object({
 });
 export type ClientSummary = v.InferOutput<typeof clientSummarySchema>;
 
-export const clientSchema = v.object({
+const clientSchema = v.object({
   ...clientSummarySchema.entries,
   ownerId: v.string(),
   notes: v.string(),
@@ -78,7 +78,7 @@ const contactSchema = v.fallback(
 );
 export type ImportedContact = v.InferOutput<typeof contactSchema>;
 
-export const clientImportSchema = v.object({
+const clientImportSchema = v.object({
   contacts: v.pipe(
     v.array(contactSchema),
     v.maxLength(LIMITS.contactImportCount, 'Import at most 1,000 contacts at a time.'),
@@ -99,7 +99,7 @@ const skipReasonSchema = v.picklist([
 export type ContactSkipReason = v.InferOutput<typeof skipReasonSchema>;
 
 /** Each `index` refers to the request's `contacts`. */
-export const clientImportResultSchema = v.object({
+const clientImportResultSchema = v.object({
   addedCount: v.number(),
   alreadyPresent: v.array(v.object({ index: v.number(), matchedBy: v.picklist(['email', 'phone']) })),
   skipped: v.array(v.object({ index: v.number(), reason: skipReasonSchema })),

@@ -72,7 +72,7 @@ export function parsePhoneNumber(text: string, countryCode?: string): string | u
   return phoneNumber?.isPossible() ? phoneNumber.number : undefined;
 }
 
-export const phoneSchema = v.pipe(
+const phoneSchema = v.pipe(
   createLineSchema(40),
   v.transform((text) => parsePhoneNumber(text) ?? ''),
   v.nonEmpty('Enter the number with its country code, like +44 20 7946 0958.'),

@@ -20,7 +20,7 @@ import { hostSchema } from './users';
 export const meetingKindSchema = v.picklist(['one_on_one', 'group', 'poll']);
 export type MeetingKind = v.InferOutput<typeof meetingKindSchema>;
 
-export const hostModeSchema = v.picklist(['collective', 'round_robin']);
+const hostModeSchema = v.picklist(['collective', 'round_robin']);
 export type HostMode = v.InferOutput<typeof hostModeSchema>;
 
 export const colorSchema = v.picklist(PALETTE_NAMES);
@@ -102,7 +102,7 @@ export const meetingTypeInputSchema = v.pipe(
 );
 export type MeetingTypeInput = v.InferOutput<typeof meetingTypeInputSchema>;
 
-export const meetingTypeSchema = v.object({
+const meetingTypeSchema = v.object({
   id: v.string(),
   ownerId: v.string(),
   orgId: v.nullable(v.string()),

@@ -8,10 +8,10 @@ export const INVITATION_LIFETIME_DAYS = 14;
 /** Applies to the endpoints that change every record of a member or an organization. */
 const RECORD_TRANSFER_TIMEOUT_MS = 30_000;
 
-export const organizationNameSchema = v.pipe(createLineSchema(60), v.minLength(2, 'Use at least 2 characters.'));
+const organizationNameSchema = v.pipe(createLineSchema(60), v.minLength(2, 'Use at least 2 characters.'));
 
 /** The role `owner` changes only through `transferOwnership`. */
-export const assignableRoleSchema = v.picklist(['admin', 'member'], 'Choose a role.');
+const assignableRoleSchema = v.picklist(['admin', 'member'], 'Choose a role.');
 export type AssignableRole = v.InferOutput<typeof assignableRoleSchema>;
 
 export const organizationInputSchema = v.object({ name: organizationNameSchema });
@@ -22,7 +22,7 @@ export type OrganizationUpdate = v.InferOutput<typeof organizationUpdateSchema>;
 export const invitationInputSchema = v.object({ email: emailSchema, role: assignableRoleSchema });
 export type InvitationInput = v.InferOutput<typeof invitationInputSchema>;
 
-export const memberSchema = v.object({
+const memberSchema = v.object({
   /** The user's id. */
   id: v.string(),
   displayName: v.string(),
@@ -32,7 +32,7 @@ export const memberSchema = v.object({
 });
 export type Member = v.InferOutput<typeof memberSchema>;
 
-export const sentInvitationSchema = v.object({
+const sentInvitationSchema = v.object({
   id: v.string(),
   email: v.string(),
   role: roleSchema,
@@ -41,7 +41,7 @@ export const sentInvitationSchema = v.object({
 });
 export type SentInvitation = v.InferOutput<typeof sentInvitationSchema>;
 
-export const receivedInvitationSchema = v.object({
+const receivedInvitationSchema = v.object({
   id: v.string(),
   organizationName: v.string(),
   /** Null after the inviter has left the organization. */
@@ -51,7 +51,7 @@ export const receivedInvitationSchema = v.object({
 });
 export type ReceivedInvitation = v.InferOutput<typeof receivedInvitationSchema>;
 
-export const organizationSchema = v.object({
+const organizationSchema = v.object({
   id: v.string(),
   name: v.string(),
   handle: v.string(),
@@ -71,7 +71,7 @@ export type Organization = v.InferOutput<typeof organizationSchema>;
  */
 const removalInputSchema = v.object({ reassignToId: v.nullable(idSchema) });
 
-export const removalPreviewSchema = v.object({
+const removalPreviewSchema = v.object({
   /** The future bookings that only this member hosts. */
   bookingCount: v.number(),
   /** Those of `bookingCount` that `reassignToId` is not free for. */

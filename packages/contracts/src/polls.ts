@@ -28,7 +28,7 @@ export const pollInputSchema = v.object({
 export type PollInput = v.InferOutput<typeof pollInputSchema>;
 
 /** A `closed` poll takes no votes, and can still be confirmed. */
-export const pollStatusSchema = v.picklist(['open', 'closed', 'confirmed']);
+const pollStatusSchema = v.picklist(['open', 'closed', 'confirmed']);
 export type PollStatus = v.InferOutput<typeof pollStatusSchema>;
 
 export const pollSchema = v.object({
@@ -51,7 +51,7 @@ export const voteInputSchema = v.object({
 });
 export type VoteInput = v.InferOutput<typeof voteInputSchema>;
 
-export const publicPollSchema = v.object({
+const publicPollSchema = v.object({
   isOpen: v.boolean(),
   closesAt: v.string(),
   maxVotesPerInvitee: v.number(),
@@ -59,7 +59,7 @@ export const publicPollSchema = v.object({
 });
 export type PublicPoll = v.InferOutput<typeof publicPollSchema>;
 
-export const voterSchema = v.object({
+const voterSchema = v.object({
   id: v.string(),
   clientId: v.string(),
   name: v.string(),
@@ -70,7 +70,7 @@ export const voterSchema = v.object({
 });
 export type Voter = v.InferOutput<typeof voterSchema>;
 
-export const pollCandidateSchema = v.object({
+const pollCandidateSchema = v.object({
   start: v.string(),
   end: v.string(),
   /** The ids of its `voters`, earliest first. */
@@ -81,7 +81,7 @@ export const pollCandidateSchema = v.object({
 });
 export type PollCandidate = v.InferOutput<typeof pollCandidateSchema>;
 
-export const pollResultsSchema = v.object({
+const pollResultsSchema = v.object({
   ...pollSchema.entries,
   candidates: v.array(pollCandidateSchema),
   voters: v.array(voterSchema),

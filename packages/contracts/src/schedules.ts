@@ -19,7 +19,7 @@ export type ScheduleInput = v.InferOutput<typeof scheduleInputSchema>;
 
 const timeRangesSchema = v.array(v.object({ start: v.string(), end: v.string() }));
 
-export const scheduleSchema = v.object({
+const scheduleSchema = v.object({
   id: v.string(),
   ownerId: v.string(),
   scope: scopeSchema,
@@ -35,17 +35,17 @@ export const scheduleSchema = v.object({
 });
 export type Schedule = v.InferOutput<typeof scheduleSchema>;
 
-export const holidayCountrySchema = v.object({ alpha3: v.string(), alpha2: v.string(), name: v.string() });
+const holidayCountrySchema = v.object({ alpha3: v.string(), alpha2: v.string(), name: v.string() });
 export type HolidayCountry = v.InferOutput<typeof holidayCountrySchema>;
 
-export const holidayListSchema = v.object({
+const holidayListSchema = v.object({
   items: v.array(v.object({ date: v.string(), name: v.string() })),
   /** The years without data, in which holidays are not applied. */
   missingYears: v.array(v.number()),
 });
 export type HolidayList = v.InferOutput<typeof holidayListSchema>;
 
-export const slotExplanationSchema = v.object({
+const slotExplanationSchema = v.object({
   ...slotSchema.entries,
   /** `teammate_unavailable` stands for any cause in a teammate's global schedule, calendar or hidden bookings. */
   reason: v.picklist([

@@ -45,11 +45,11 @@ export type ShareSelection = v.InferOutput<typeof shareSelectionSchema>;
 /** `uses24HourClock` is the sender's choice, and formats the times in the email and the PDF. */
 const shareLinkEntries = { ...selectionEntries, uses24HourClock: v.optional(v.boolean(), true) };
 
-export const shareLinkInputSchema = v.pipe(v.object(shareLinkEntries), createRangeCheck());
+const shareLinkInputSchema = v.pipe(v.object(shareLinkEntries), createRangeCheck());
 export type ShareLinkInput = v.InferOutput<typeof shareLinkInputSchema>;
 
 /** `pdfUrl` needs no access token. It answers 200 with the PDF, or an error status with an HTML page. */
-export const shareLinkSchema = v.object({ url: v.string(), pdfUrl: v.string(), pdfFileName: v.string() });
+const shareLinkSchema = v.object({ url: v.string(), pdfUrl: v.string(), pdfFileName: v.string() });
 export type ShareLink = v.InferOutput<typeof shareLinkSchema>;
 
 export const shareEmailInputSchema = v.pipe(

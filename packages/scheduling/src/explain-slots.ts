@@ -9,7 +9,7 @@ import {
 } from './slot-checks';
 import type { SlotInput, SlotSchedule } from './types';
 
-export type SlotReason =
+type SlotReason =
   'free' | 'outside_hours' | 'override' | 'holiday' | 'notice' | 'horizon' | 'booking' | 'calendar' | 'buffer';
 
 const NO_BUFFERS = { bufferBeforeMin: 0, bufferAfterMin: 0 };

@@ -21,9 +21,9 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
-export interface TimeFormatOptions {
+interface TimeFormatOptions {
   timeZone: string;
   locale?: string;
   uses24HourClock?: boolean;

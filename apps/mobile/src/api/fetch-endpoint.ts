@@ -12,7 +12,7 @@ import { RequestError } from './request-error';
 
 const NETWORK_ALLOWANCE_MS = 10_000;
 
-export interface RequestOptions {
+interface RequestOptions {
   accessToken?: string;
   idempotencyKey?: string;
 }

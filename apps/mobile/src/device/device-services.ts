@@ -61,7 +61,7 @@ export interface PushService {
   /** Rejects without a network or push credentials. */
   getToken: () => Promise<string>;
   /** Makes the current token invalid and removes delivered pushes. On Android it rejects without a network. */
-  unregister: () => Promise<void>;
+  unregisterDevice: () => Promise<void>;
   /** Calls `listener` with the data of each push that arrives while the app is open. */
   subscribeToReceived: (listener: (data: unknown) => void) => () => void;
   /** Calls `listener` once with the data of each tapped push, including one that was tapped before subscribing. */

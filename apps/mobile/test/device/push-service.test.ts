@@ -109,8 +109,8 @@ test('a delivered tap is not delivered again after a reload', () => {
   expect(listener.mock.calls).toEqual([[PUSH_DATA]]);
 });
 
-test('unregister ends the token and removes delivered pushes', async () => {
-  await createPushService().unregister();
+test('unregisterDevice ends the token and removes delivered pushes', async () => {
+  await createPushService().unregisterDevice();
 
   expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);

@@ -9,7 +9,7 @@ export interface PushMessage {
   data: PushData;
 }
 
-export type PushFailure = { status: 'invalid_token' } | { status: 'failed'; error: unknown };
+type PushFailure = { status: 'invalid_token' } | { status: 'failed'; error: unknown };
 
 /** The push service's answer to one message. */
 export type PushTicket = { token: string } & ({ status: 'accepted'; receiptId: string } | PushFailure);

@@ -23,15 +23,3 @@ export const sendEmailJob: JobDefinition<OutgoingEmail & { messageId: string }> 
 export function enqueueEmail(context: Context, email: OutgoingEmail): Promise<void> {
   return enqueueJob(context, sendEmailJob, { ...email, messageId: createId() });
 }
-
-/** Like `enqueueEmail` for each of `emails`, in one database call. `emails` must not be empty. */
-export async function enqueueEmails({ collections, session, clock }: Context, emails: OutgoingEmail[]): Promise<void> {
-  const jobs = emails.map((email) => ({
-    _id: createId(),
-    type: sendEmailJob.type,
-    payload: { ...email, messageId: createId() },
-    runAt: clock.getNow(),
-    attemptCount: 0,
-  }));
-  await collections.jobs.insertMany(jobs, { session });
-}

@@ -7,7 +7,7 @@ export interface FetchApp {
   fetch: Parameters<typeof getRequestListener>[0];
 }
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections and waits for requests in flight. */
   close: () => Promise<void>;

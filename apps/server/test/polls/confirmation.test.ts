@@ -67,7 +67,7 @@ test('the other voters get the result without an invitation or the video link', 
 
   const email = findEmail(await server.deliverEmails(), TOM.email);
   expect(email.subject).toBe('Poll result: Planning with Sofia Lind');
-  expect(email.text).toContain('10 February 2027, 14:00');
+  expect(email.text).toContain('10 February 2027\n14:00');
   expect(JSON.stringify(email)).not.toMatch(/VCALENDAR|meet\.example\.com|Mei/);
 });
 

@@ -5,7 +5,7 @@ import type { PermissionStatus, PushService } from '../device-services';
 
 /**
  * The library's default. Passing it turns off the library's registration at each start,
- * which would undo `unregister` and which cannot be disabled afterwards on iOS.
+ * which would undo `unregisterDevice` and which cannot be disabled afterwards on iOS.
  */
 const EXPO_API_URL = 'https://exp.host/--/api/v2/';
 
@@ -44,7 +44,7 @@ async function getToken(): Promise<string> {
   return (await Notifications.getExpoPushTokenAsync({ baseUrl: EXPO_API_URL })).data;
 }
 
-async function unregister(): Promise<void> {
+async function unregisterDevice(): Promise<void> {
   Notifications.clearLastNotificationResponse();
   // Delivered notifications name clients.
   await Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]);
@@ -78,5 +78,5 @@ export function createPushService(): PushService {
     return () => subscription.remove();
   }
 
-  return { ...createPermissionMethods(), getToken, unregister, subscribeToReceived, subscribeToOpened };
+  return { ...createPermissionMethods(), getToken, unregisterDevice, subscribeToReceived, subscribeToOpened };
 }

@@ -8,7 +8,7 @@ export function useEndLocalSession(): () => Promise<void> {
   const { sessionStore } = useApi();
   const { push, reportError } = useDeviceServices();
   return () => {
-    push.unregister().catch(reportError);
+    push.unregisterDevice().catch(reportError);
     return sessionStore.endSession();
   };
 }

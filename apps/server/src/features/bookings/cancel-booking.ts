@@ -7,7 +7,7 @@ import { loadUpcomingBooking } from './get-booking';
 import { deleteReminders } from './reminders';
 import { saveBookingChange } from './save-booking-change';
 
-export interface Cancellation {
+interface Cancellation {
   by: BookingActor;
   reason?: string | null;
 }

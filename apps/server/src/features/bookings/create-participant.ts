@@ -5,7 +5,7 @@ import { requireFound } from '../../http/api-error';
 import { buildOwnerVisibilityFilter, canEditRecord } from '../../permissions';
 import { matchOrCreateClient, type ClientScope } from '../clients/match-or-create-client';
 
-export type ParticipantDetails = Omit<Participant, 'id' | 'clientId'>;
+type ParticipantDetails = Omit<Participant, 'id' | 'clientId'>;
 
 /** The participant keeps the typed `details`; a matching client stays unchanged. */
 export async function createParticipant(

@@ -10,7 +10,7 @@ import { presentBookings } from './present-bookings';
 const PAGE_SIZE = 50;
 
 /** Matches active bookings that have not ended. The bound on `start` lets an index serve it. */
-export function buildUpcomingFilter(now: Date): Filter<BookingDocument> {
+function buildUpcomingFilter(now: Date): Filter<BookingDocument> {
   const earliestStart = new Date(now.getTime() - LIMITS.maxDurationMin * MINUTE_MS);
   return { status: ACTIVE_STATUS_FILTER, start: { $gt: earliestStart }, end: { $gt: now } };
 }

@@ -7,7 +7,7 @@ import type { SlotCriteria } from '../slots/slot-criteria';
 
 const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
 
-export interface SlotReservation {
+interface SlotReservation {
   criteria: SlotCriteria;
   start: number;
   idempotencyKey?: string;

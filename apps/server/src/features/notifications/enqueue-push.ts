@@ -8,7 +8,7 @@ import { enqueueReceiptCheck } from './check-push-receipts';
 import { listPushRecipients, type PushRecipient } from './list-push-recipients';
 import { unsetPushTokens } from './push-tokens';
 
-export interface PushRequest {
+interface PushRequest {
   userIds: string[];
   /** The user who acted, who gets no push. */
   actorId?: string;

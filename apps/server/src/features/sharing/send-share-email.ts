@@ -1,7 +1,7 @@
 import type { ShareEmailInput } from '@repo/contracts';
 import type { UserContext } from '../../context';
 import { runTransaction } from '../../database/run-transaction';
-import { enqueueEmails } from '../../emails/send-email';
+import { enqueueEmail } from '../../emails/send-email';
 import { createValidationError, requireFound } from '../../http/api-error';
 import { consumeRateLimits } from '../../http/rate-limits';
 import { buildOwnerVisibilityFilter } from '../../permissions';
@@ -37,7 +37,8 @@ export async function sendShareEmail(
   const source = { ...selection, link, uses24HourClock: input.uses24HourClock };
   const listing = buildSlotListing(context, source, EMAIL_LISTING_LIMITS);
   const content = buildShareEmail(listing, sender.displayName, input.message);
-  const emails = [...recipients].map((to) => ({ to, replyTo: sender.email, content }));
-  await runTransaction(context, (transaction) => enqueueEmails(transaction, emails));
+  await runTransaction(context, async (transaction) => {
+    for (const to of recipients) await enqueueEmail(transaction, { to, replyTo: sender.email, content });
+  });
   return { recipientCount: recipients.size };
 }

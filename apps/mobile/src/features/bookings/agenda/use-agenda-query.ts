@@ -7,7 +7,7 @@ import { truncateBookingLists, useBookingsQuery, useRefetchBookingsOnFocus } fro
 import { filterCachedBookings, type AgendaCriteria } from './agenda-bookings';
 import { useKeyedState } from './use-keyed-state';
 
-export interface AgendaQuery {
+interface AgendaQuery {
   query: PagedQuery<Booking>;
   /** The data of `query`, or else matches from the offline cache, or else the results of the previous search. */
   bookings: Booking[] | undefined;

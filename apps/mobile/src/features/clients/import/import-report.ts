@@ -11,7 +11,7 @@ const SKIP_REASON_TEXTS: Record<ContactSkipReason, string> = {
 
 const MATCH_TEXTS = { email: 'Same email address', phone: 'Same phone number' };
 
-export interface ReportEntry {
+interface ReportEntry {
   contact: DeviceContact;
   reason: string;
 }

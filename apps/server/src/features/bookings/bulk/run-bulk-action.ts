@@ -2,6 +2,7 @@ import type { BulkItemResult } from '@repo/contracts';
 import type { UserContext } from '../../../context';
 import { runTransaction } from '../../../database/run-transaction';
 import { ApiError } from '../../../http/api-error';
+import { splitIntoBatches } from '../../../split-into-batches';
 import { hashToken } from '../../../tokens';
 import { findRecordedBookingId, recordIdempotencyKey } from '../reserve-slot';
 
@@ -10,12 +11,6 @@ const BATCH_SIZE = 20;
 
 /** Must refuse before its first write, since a refusal does not abort the batch's transaction. */
 type BulkOperation = (transaction: UserContext, bookingId: string) => Promise<void>;
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
-    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
-  );
-}
 
 /** Returns the code of a refusal, or null on success. Any other error ends the whole request. */
 export async function captureErrorCode(operation: Promise<void>): Promise<BulkItemResult['errorCode']> {
@@ -46,7 +41,7 @@ export async function runBulkAction(
   operation: BulkOperation,
 ): Promise<{ results: BulkItemResult[] }> {
   const results: BulkItemResult[] = [];
-  for (const batch of splitIntoBatches(bookingIds)) {
+  for (const batch of splitIntoBatches(bookingIds, BATCH_SIZE)) {
     const batchResults = await runTransaction(context, async (transaction) => {
       const itemResults: BulkItemResult[] = [];
       for (const bookingId of batch) {

@@ -14,7 +14,7 @@ export interface NoticeDetails {
   participant?: Participant;
 }
 
-export interface AddressedNotice {
+interface AddressedNotice {
   recipient: EmailDeliveryDocument['recipient'];
   notice: BookingNotice;
 }

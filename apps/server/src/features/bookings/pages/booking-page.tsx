@@ -18,11 +18,10 @@ export async function showBookingPage(
   assertHasSlots(published.meetingType);
   const { meetingType, profile, path, token, allowedInterval } = published;
   const visitor = createVisitor(http, published);
-  const calendar = await loadSlotCalendar(
-    context,
-    buildSlotCriteria(meetingType, allowedInterval),
-    visitor.timeZone,
-    http.req.query(),
+  const { date, month } = http.req.query();
+  const calendar = await context.coalesceRead(
+    ['slotCalendar', meetingType, allowedInterval, visitor.timeZone, date, month],
+    () => loadSlotCalendar(context, buildSlotCriteria(meetingType, allowedInterval), visitor.timeZone, { date, month }),
   );
   return sendPage(
     http,

@@ -36,7 +36,7 @@ async function findGroupBooking(
   return requireFound(await collections.bookings.findOne({ _id: groupBookingId }, { session }), 'booking');
 }
 
-export interface SeatRequest extends Omit<NewBooking, 'participants'> {
+interface SeatRequest extends Omit<NewBooking, 'participants'> {
   participant: Participant;
 }
 

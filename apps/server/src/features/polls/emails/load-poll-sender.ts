@@ -3,7 +3,7 @@ import { loadUsers, presentHost } from '../../auth/profiles';
 import { formatNames } from '../../bookings/emails/booking-notice';
 import type { PollMeetingType } from '../load-poll';
 
-export interface PollSender {
+interface PollSender {
   /** "Spring planning with Sofia Lind" */
   title: string;
   replyTo?: string;

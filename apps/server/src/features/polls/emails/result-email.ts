@@ -21,7 +21,7 @@ export async function enqueueResultEmails(
       heading: 'Another time was chosen',
       paragraphs: [title, 'Thanks for voting. This wasn’t one of your times, so you haven’t been booked.'],
       details: [
-        { label: 'Chosen time', value: `${formatDay(start, 'long')}, ${formatTimeRange(start, end)}` },
+        { label: 'Chosen time', value: `${formatDay(start, 'long')}\n${formatTimeRange(start, end)}` },
         { label: 'Time zone', value: formatTimeZone(start, timeZone) },
       ],
       footnote: 'Can you make it after all? Reply to this email to ask for an invitation.',
