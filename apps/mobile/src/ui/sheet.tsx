@@ -8,7 +8,7 @@ import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
-import { BAR_CLEARANCE, ToastHost } from './toast-host';
+import { BAR_CLEARANCE, SheetToastHost } from './toast-host';
 import { HasBottomBarContext } from './use-bottom-inset';
 
 interface SheetProps {
@@ -55,7 +55,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: PropsWithChild
             )}
           </Animated.View>
         </KeyboardAvoidingView>
-        <ToastHost clearance={BAR_CLEARANCE} />
+        <SheetToastHost clearance={BAR_CLEARANCE} />
       </HasBottomBarContext>
     </Modal>
   );

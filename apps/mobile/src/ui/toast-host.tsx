@@ -91,13 +91,19 @@ export function RootToastHost(): ReactNode {
   return <ToastLayer clearance={BAR_CLEARANCE} />;
 }
 
-/**
- * Shows the toast `clearance` points above its parent's bottom edge while its screen is focused.
- * A native modal covers the root's host, so each stack screen and each sheet mounts its own.
- */
+// A native modal covers the root's host, so each stack screen and each sheet mounts its own.
+
+/** Shows the toast `clearance` points above its parent's bottom edge while its screen is focused. */
 export function ToastHost({ clearance = 0 }: { clearance?: number }): ReactNode {
   const hostId = useId();
   useFocusEffect(useCallback(() => registerToastHost(hostId), [hostId]));
+  return <ToastLayer hostId={hostId} clearance={clearance} />;
+}
+
+/** Shows the toast for as long as its sheet is mounted, since a sheet covers every screen. */
+export function SheetToastHost({ clearance = 0 }: { clearance?: number }): ReactNode {
+  const hostId = useId();
+  useEffect(() => registerToastHost(hostId), [hostId]);
   return <ToastLayer hostId={hostId} clearance={clearance} />;
 }
 
