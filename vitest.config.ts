@@ -1,14 +1,29 @@
 import { availableParallelism } from 'node:os';
 import { configDefaults, defineConfig } from 'vitest/config';
 
+/** Tests that change process-wide state, such as the environment or an SDK's global client. */
+const ISOLATED_TESTS = 'apps/server/test/**/*.isolated.test.ts';
+
+const TIMEOUTS = { testTimeout: 30_000, hookTimeout: 30_000 };
+
 export default defineConfig({
   test: {
-    include: ['packages/*/test/**/*.test.ts', 'apps/server/test/**/*.test.ts'],
-    exclude: [...configDefaults.exclude, 'apps/server/test/faults/**'],
     globalSetup: 'apps/server/test/support/global-setup.ts',
     // The default would be a single worker on 2 cores.
     maxWorkers: Math.max(2, availableParallelism() - 1),
-    testTimeout: 30_000,
-    hookTimeout: 30_000,
+    projects: [
+      {
+        test: {
+          ...TIMEOUTS,
+          name: 'shared',
+          include: ['packages/*/test/**/*.test.ts', 'apps/server/test/**/*.test.ts'],
+          exclude: [...configDefaults.exclude, 'apps/server/test/faults/**', ISOLATED_TESTS],
+          // A worker imports the server and connects to its database once, for all of its files.
+          isolate: false,
+        },
+      },
+      // Both projects name their databases by VITEST_POOL_ID, so groupOrder keeps them from running concurrently.
+      { test: { ...TIMEOUTS, name: 'isolated', include: [ISOLATED_TESTS], sequence: { groupOrder: 1 } } },
+    ],
   },
 });

@@ -1,4 +1,4 @@
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { createDevConfig, createDevDependencies, createDevWorkerPool } from '../../dev/dev-dependencies';
 import { createContext } from '../../src/context';
 import { createApp } from '../../src/create-app';
@@ -21,11 +21,11 @@ async function dropTtlIndexes(database) {
 }
 
 export const mongodbUrl = buildTestDatabaseUrl(process.env.VITEST_POOL_ID);
+// The connection and the pool end with the Vitest worker process.
 const database = await connectDatabase(mongodbUrl);
 await dropTtlIndexes(database);
-// One pool serves all tests of a file, because a new worker takes seconds to load the TypeScript source.
+// One pool serves all tests of a process, because a new worker takes seconds to load the TypeScript source.
 const workerPool = createDevWorkerPool();
-afterAll(() => Promise.all([database.client.close(), workerPool.close()]));
 
 function createTestClock() {
   let now = new Date(INITIAL_NOW);
