@@ -12,11 +12,12 @@ const TRANSFORMED_PACKAGES = [
   'uqr',
 ];
 
-function createProject(platform) {
+/** `testDirectory` is a glob, relative to this file. */
+function createProject(platform, testDirectory) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
     testEnvironment: '<rootDir>/test/support/test-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -29,7 +30,8 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  // test/device covers each branch on Platform.OS. The remaining source is the same on both platforms.
+  projects: [createProject('ios', 'test'), createProject('android', 'test/{acceptance,device}')],
   globalSetup: '<rootDir>/test/support/global-setup.js',
   globalTeardown: '<rootDir>/test/support/global-teardown.js',
   // The default would be a single worker on 2 cores.
