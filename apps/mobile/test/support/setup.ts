@@ -3,6 +3,12 @@ import { configure } from '@testing-library/react-native';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
 
+// React reads the clock for each component that it renders, and the preset's jest.fn would record every call.
+performance.now = Date.now;
+
+// React captures a stack for each element that it creates. Jest raises the limit from this default to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Responses of the real server arrive between the steps of a test, so React cannot expect every update inside act().
