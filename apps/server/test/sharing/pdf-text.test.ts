@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listFontFamilies } from '../../src/features/sharing/pdf/fonts';
+import { listFontFamilies, splitAtBreakPoints } from '../../src/features/sharing/pdf/fonts';
 import { shapeArabic } from '../../src/features/sharing/pdf/shape-arabic';
 
 test.each([
@@ -24,4 +24,12 @@ test.each([
   ['王小明', ['Inter', 'NotoSans', 'NotoSansSC']],
 ])('%s loads only the fonts %j', (text, expectedFamilies) => {
   expect(listFontFamilies(text)).toEqual(expectedFamilies);
+});
+
+test.each([
+  ['a short name not at all', 'Lind-Quist', ['Lind-Quist']],
+  ['Thai between its words', 'โครงการและกำหนดเวลา', ['โครงการ', 'และ', 'กำหนด', 'เวลา']],
+  ['a long word between graphemes', 'q\u0301'.repeat(9), Array(9).fill('q\u0301')],
+])('splitAtBreakPoints splits %s', (_title, text, expectedParts) => {
+  expect(splitAtBreakPoints(text)).toEqual(expectedParts);
 });

@@ -16,6 +16,8 @@ const SUPPORTED_SCRIPTS = [
   'Arabic',
   'Hebrew',
   'Devanagari',
+  'Thai',
+  'Hangul',
   'Han',
   'Hiragana',
   'Katakana',
@@ -32,10 +34,15 @@ function replaceUnprintableCharacters(text: string): string {
   return text.replace(EMOJI_PATTERN, '').replace(UNSUPPORTED_SCRIPT_PATTERN, '□').replaceAll('\t', ' ').trim();
 }
 
+/** The renderer has no Thai shaper, and would draw the ring of SARA AM over a tone mark instead of below it. */
+function shapeThai(text: string): string {
+  return text.replace(/([\u0E48-\u0E4B])\u0E33/g, '\u0E4D$1\u0E32');
+}
+
 /** Prints text that a user typed, with the fonts and the base direction of its script. */
 export function UserText({ text, style }: { text: string; style: Styles[string] }): ReactElement {
   // NFC joins accents to their letters, which avoids marks that the renderer would misplace.
-  const printableText = shapeArabic(replaceUnprintableCharacters(text.normalize('NFC')));
+  const printableText = shapeThai(shapeArabic(replaceUnprintableCharacters(text.normalize('NFC'))));
   const direction = STARTS_RIGHT_TO_LEFT_PATTERN.test(printableText) ? 'rtl' : 'ltr';
   return (
     <Text style={{ ...style, textAlign: 'left', direction, fontFamily: listFontFamilies(printableText) }}>
