@@ -105,6 +105,15 @@ describe('list', () => {
 
     expect(await screen.findAllByText('Personal')).toHaveLength(1);
   });
+
+  test('an admin’s list names the owner of each teammate’s client', async () => {
+    const { admin } = await createTeamWithBookings();
+
+    await renderApp({ account: admin, path: '/clients' });
+
+    expect(await screen.findByRole('button', { name: /^Mei Tanaka, .*, Rina’s$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Olena Koval, .*12:00$/ })).toBeOnTheScreen();
+  });
 });
 
 describe('editor', () => {

@@ -20,6 +20,7 @@ function buildClient(index) {
     phoneE164: '+442079460958',
     timeZone: 'America/New_York',
     scope: 'organization',
+    ownerId: buildId(index % 50),
     nextBookingStart: index % 10 === 0 ? START : null,
     lastBookingStart: START,
   };

@@ -54,6 +54,7 @@ export const clientSummarySchema = v.object({
   phoneE164: v.nullable(v.string()),
   timeZone: v.nullable(v.string()),
   scope: scopeSchema,
+  ownerId: v.string(),
   /** Both starts count only active bookings that the caller may see and the client has not declined. */
   nextBookingStart: v.nullable(v.string()),
   lastBookingStart: v.nullable(v.string()),
@@ -62,7 +63,6 @@ export type ClientSummary = v.InferOutput<typeof clientSummarySchema>;
 
 const clientSchema = v.object({
   ...clientSummarySchema.entries,
-  ownerId: v.string(),
   notes: v.string(),
   createdAt: v.string(),
   futureBookingCount: v.number(),

@@ -7,7 +7,9 @@ import { EmptyState } from '../../ui/empty-state';
 import { GroupedList } from '../../ui/grouped-list';
 import { ListRow } from '../../ui/list-row';
 import { useCurrentUser } from '../auth/current-user';
+import { getFirstName } from '../bookings/participant-labels';
 import { groupClientsByInitial, searchClients } from './client-search';
+import { useTeammateNames } from './use-teammate-names';
 
 interface ClientListProps {
   clients: ClientSummary[];
@@ -20,6 +22,11 @@ interface ClientListProps {
   onRefresh?: () => Promise<unknown>;
 }
 
+/** Each member has their own client records, so an admin's list can hold one person several times. */
+function formatOwner(teammateName?: string): string | undefined {
+  return teammateName && `${getFirstName(teammateName)}’s`;
+}
+
 /** The clients that match `search`, grouped by initial. */
 export function ClientList({
   clients,
@@ -30,6 +37,7 @@ export function ClientList({
   ...listProps
 }: ClientListProps): ReactNode {
   const { organization } = useCurrentUser();
+  const teammateNames = useTeammateNames();
   const groups = useMemo(() => groupClientsByInitial(searchClients(clients, search)), [clients, search]);
   const noMatchState = listProps.isLoadingMore ? undefined : (
     <EmptyState icon={SearchX} title="No matching clients" message="Try part of a name, an email or a phone number." />
@@ -47,6 +55,7 @@ export function ClientList({
           leading={<Avatar name={client.name} />}
           title={client.name}
           subtitle={getSubtitle(client)}
+          value={formatOwner(teammateNames.get(client.ownerId))}
           trailing={organization && client.scope === 'personal' ? <Badge label="Personal" /> : undefined}
           onPress={() => onSelect(client)}
         />

@@ -35,7 +35,7 @@ export async function listClients(
   const branches = buildOwnerVisibilityFilter(context.actor).$or.map((branch) => ({ $and: [branch, ...conditions] }));
   const clients = await context.collections.clients
     .find({ $or: branches }, { sort: { searchText: 1, _id: 1 }, limit: PAGE_SIZE + 1, batchSize: PAGE_SIZE + 1 })
-    .project<ListedClient>({ ownerId: 0, notes: 0, createdAt: 0 })
+    .project<ListedClient>({ notes: 0, createdAt: 0 })
     .toArray();
 
   const page = clients.slice(0, PAGE_SIZE);

@@ -4,7 +4,7 @@ import { getRecordScope } from '../../permissions';
 import type { ClientDocument } from './collections';
 import { loadBookingStatistics, type BookingStatistics } from './load-booking-statistics';
 
-export type ListedClient = Omit<ClientDocument, 'ownerId' | 'notes' | 'createdAt'>;
+export type ListedClient = Omit<ClientDocument, 'notes' | 'createdAt'>;
 
 export function presentClientSummary(client: ListedClient, statistics?: BookingStatistics): ClientSummary {
   return {
@@ -14,6 +14,7 @@ export function presentClientSummary(client: ListedClient, statistics?: BookingS
     phoneE164: client.phoneE164,
     timeZone: client.timeZone,
     scope: getRecordScope(client),
+    ownerId: client.ownerId,
     nextBookingStart: statistics?.nextStart?.toISOString() ?? null,
     lastBookingStart: statistics?.lastStart?.toISOString() ?? null,
   };
@@ -23,7 +24,6 @@ export async function presentClient(context: UserContext, client: ClientDocument
   const statistics = (await loadBookingStatistics(context, [client._id])).get(client._id);
   return {
     ...presentClientSummary(client, statistics),
-    ownerId: client.ownerId,
     notes: client.notes,
     createdAt: client.createdAt.toISOString(),
     futureBookingCount: statistics?.futureCount ?? 0,

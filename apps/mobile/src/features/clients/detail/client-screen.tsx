@@ -14,11 +14,11 @@ import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { useNow } from '../../../ui/use-now';
 import { useCurrentUser } from '../../auth/current-user';
-import { useOrganizationQuery } from '../../organizations/queries';
 import { useClientsQuery } from '../list-query';
 import { openClientEditor } from '../navigation';
 import { useOfflineNotes } from '../offline-notes';
 import { useClientBookingsQuery, useClientQuery } from '../queries';
+import { useTeammateNames } from '../use-teammate-names';
 import { BookingHistorySection } from './booking-history-section';
 import { ClientActions } from './client-actions';
 import { ContactCard } from './contact-card';
@@ -33,9 +33,9 @@ function LocalTime({ timeZone }: { timeZone: string }): ReactNode {
   );
 }
 
-function ClientHeader({ client, ownerId }: { client: ClientSummary; ownerId?: string }): ReactNode {
-  const { id: viewerId, organization } = useCurrentUser();
-  const teammate = useOrganizationQuery().data?.members.find(({ id }) => id === ownerId && id !== viewerId);
+function ClientHeader({ client }: { client: ClientSummary }): ReactNode {
+  const { organization } = useCurrentUser();
+  const ownerName = useTeammateNames().get(client.ownerId);
   return (
     <Column gap="xs" style={{ alignItems: 'center', paddingBottom: SPACING.xs }}>
       <Avatar name={client.name} size={76} />
@@ -44,7 +44,7 @@ function ClientHeader({ client, ownerId }: { client: ClientSummary; ownerId?: st
       </Text>
       {client.timeZone && <LocalTime timeZone={client.timeZone} />}
       {organization && client.scope === 'personal' && <Badge label="Personal" />}
-      {teammate && <Text size="small" color="textMuted" isCentered>{`${teammate.displayName}’s client`}</Text>}
+      {ownerName && <Text size="small" color="textMuted" isCentered>{`${ownerName}’s client`}</Text>}
     </Column>
   );
 }
@@ -65,7 +65,7 @@ export function ClientScreen({ clientId }: { clientId: string }): ReactNode {
       <QueryView query={{ ...clientQuery, data: knownClient }}>
         {(client) => (
           <ScrollContent onRefresh={() => Promise.all([clientQuery.refetch(), bookingsQuery.refetch()])}>
-            <ClientHeader client={client} ownerId={clientQuery.data?.ownerId} />
+            <ClientHeader client={client} />
             <ClientActions client={client} />
             <ContactCard client={client} notes={clientQuery.data?.notes ?? offlineNotes} />
             <BookingHistorySection clientId={clientId} query={bookingsQuery} />
