@@ -329,6 +329,20 @@ describe('why a time is closed', () => {
     ]);
   });
 
+  test('a booking that is opened from it has a Close button that returns to it', async () => {
+    const account = await server.createAccount();
+    const meetingType = await createMeetingType(account);
+    const start = server.getNextMondayAt('09:00');
+    await createBooking(server, meetingType, start);
+    await renderApp({ account, path: `/why-closed?meetingTypeId=${meetingType.id}&date=${start.slice(0, 10)}` });
+    await pressButton('09:00, Overlaps a booking');
+    await screen.findByText('Confirmed');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Overlaps a booking')).toBeOnTheScreen();
+  });
+
   test('another day and meeting type can be chosen', async () => {
     const account = await server.createAccount();
     const { id } = await createMeetingType(account);

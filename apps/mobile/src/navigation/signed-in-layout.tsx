@@ -7,6 +7,7 @@ import { useCurrentUserQuery } from '../features/auth/queries';
 import { SessionEffects } from '../features/notifications/session-effects';
 import { QueryView } from '../ui/query-view';
 import { ListSkeleton } from '../ui/skeleton';
+import { getPresentationOptions } from './presentation-options';
 import { useHeaderOptions } from './use-header-options';
 
 /** The path of a link that arrived while signed out. It opens after the sign-in. */
@@ -28,10 +29,9 @@ function SignedInStack(): ReactNode {
   }, []);
   return (
     <Stack
-      screenOptions={({ route }) => ({
+      screenOptions={({ route, navigation }) => ({
         ...headerOptions,
-        // On iOS an explicit 'card' would open behind a modal that is showing.
-        presentation: route.name.startsWith('(modals)/') ? 'modal' : undefined,
+        ...getPresentationOptions(route, navigation.getState().routes),
       })}
     >
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />

@@ -33,6 +33,14 @@ function HeaderItems({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+export function HeaderCloseButton({ label }: { label: string }): ReactNode {
+  return (
+    <HeaderItems>
+      <TextButton label={label} weight="regular" onPress={closeScreen} />
+    </HeaderItems>
+  );
+}
+
 /** A pushed screen under the native header. */
 export function StackScreen({
   title = '',
@@ -71,15 +79,7 @@ export function ModalScreen({
 }: PropsWithChildren<StackScreenProps & { closeLabel?: string }>): ReactNode {
   return (
     <>
-      <Stack.Screen
-        options={{
-          headerLeft: () => (
-            <HeaderItems>
-              <TextButton label={closeLabel} weight="regular" onPress={closeScreen} />
-            </HeaderItems>
-          ),
-        }}
-      />
+      <Stack.Screen options={{ headerLeft: () => <HeaderCloseButton label={closeLabel} /> }} />
       <StackScreen {...props} />
     </>
   );
