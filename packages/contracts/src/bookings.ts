@@ -11,6 +11,8 @@ const participantSchema = v.object({
   /** In a response: the client's phone number, or else the one typed at booking. */
   phoneE164: v.nullable(v.string()),
   timeZone: v.string(),
+  /** Formats the times in their emails. Absent means true. */
+  uses24HourClock: v.optional(v.boolean()),
   note: v.string(),
   status: v.picklist(['invited', 'accepted', 'declined']),
 });

@@ -119,6 +119,8 @@ export const inviteeSchema = v.object({
   name: nameSchema,
   email: emailSchema,
   timeZone: timeZoneSchema,
+  /** Formats the times in the invitee's emails. Absent means true. */
+  uses24HourClock: v.optional(v.boolean()),
   phone: v.optional(createOptionalTextSchema(phoneSchema), null),
   note: v.optional(longTextSchema, ''),
 });

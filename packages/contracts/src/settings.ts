@@ -7,6 +7,9 @@ import { notificationSettingsSchema, userSchema } from './users';
 export const profileFieldsSchema = v.object({ displayName: nameSchema, handle: slugSchema, timeZone: timeZoneSchema });
 export type ProfileFields = v.InferOutput<typeof profileFieldsSchema>;
 
+const profileChangesSchema = v.partial(v.object({ ...profileFieldsSchema.entries, uses24HourClock: v.boolean() }));
+export type ProfileChanges = v.InferOutput<typeof profileChangesSchema>;
+
 export const passwordChangeSchema = v.object({
   /** Required when the account has a password. */
   currentPassword: v.optional(passwordSchema, ''),
@@ -18,8 +21,8 @@ export const settingsEndpoints = {
   updateProfile: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the display name, the handle or the time zone in which times are shown',
-    body: v.partial(profileFieldsSchema),
+    summary: 'Change the display name, the handle, or the time zone and clock in which times are shown',
+    body: profileChangesSchema,
     response: userSchema,
   },
   updateNotificationSettings: {

@@ -18,6 +18,8 @@ export const userSchema = v.object({
   email: v.string(),
   displayName: v.string(),
   timeZone: v.string(),
+  /** Formats the times in the user's emails and pushes. The app keeps it equal to the device's setting. */
+  uses24HourClock: v.boolean(),
   handle: v.string(),
   profileUrl: v.string(),
   hasPassword: v.boolean(),

@@ -3,7 +3,7 @@ import type { JSX } from 'hono/jsx/jsx-runtime';
 import { FormError, FormField } from './form-field';
 import type { FormState } from './form-state';
 
-/** The fields of `inviteeSchema`, except the time zone, which comes from the `Visitor`. */
+/** The fields of `inviteeSchema`, except the time zone and the clock, which come from the `Visitor`. */
 export function InviteeFields({ form }: { form: FormState }): JSX.Element {
   return (
     <>

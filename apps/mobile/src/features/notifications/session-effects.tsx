@@ -3,6 +3,7 @@ import { useDeviceServices } from '../../device/device-services';
 import { useCurrentUser } from '../auth/current-user';
 import { useMeetingTypesQuery } from '../meeting-types/queries';
 import { useMembershipSync } from '../organizations/use-membership-sync';
+import { useClockSync } from '../settings/use-clock-sync';
 import { usePushPermissionRequest } from './push-permission';
 import { usePushListeners } from './use-push-listeners';
 import { usePushRegistration } from './use-push-registration';
@@ -21,6 +22,7 @@ export function SessionEffects(): ReactNode {
   const hasMeetingType = Boolean(useMeetingTypesQuery().data?.items.length);
   useMonitoredUser();
   useMembershipSync();
+  useClockSync();
   usePushPermissionRequest(hasMeetingType);
   usePushRegistration();
   usePushListeners();

@@ -6,6 +6,8 @@ export interface UserDocument {
   email: string;
   displayName: string;
   timeZone: string;
+  /** Absent means true. */
+  uses24HourClock?: boolean;
   handle: string;
   passwordHash: string | null;
   notificationSettings: NotificationSettings;

@@ -16,12 +16,14 @@ async function loadOrganizationSummary(context: UserContext): Promise<User['orga
 }
 
 export async function getCurrentUser(context: UserContext): Promise<User> {
-  const { _id: id, email, displayName, timeZone, handle, passwordHash, notificationSettings } = context.actor.user;
+  const { user } = context.actor;
+  const { _id: id, email, displayName, timeZone, handle, passwordHash, notificationSettings } = user;
   return {
     id,
     email,
     displayName,
     timeZone,
+    uses24HourClock: user.uses24HourClock ?? true,
     handle,
     notificationSettings,
     profileUrl: buildProfileUrl(context, handle),

@@ -33,6 +33,7 @@ export async function createHostParticipant(
       email,
       phoneE164: phone.number,
       timeZone: timeZone ?? actor.user.timeZone,
+      uses24HourClock: actor.user.uses24HourClock,
       note: '',
       status,
     };
@@ -49,6 +50,7 @@ export async function createHostParticipant(
     email: client.email,
     phoneE164: client.phoneE164,
     timeZone: client.timeZone ?? actor.user.timeZone,
+    uses24HourClock: actor.user.uses24HourClock,
     note: '',
     status,
   };

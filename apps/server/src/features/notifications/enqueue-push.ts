@@ -33,9 +33,9 @@ function truncateBody(body: string): string {
   return characters.length > MAX_BODY_LENGTH ? `${characters.slice(0, MAX_BODY_LENGTH).join('')}…` : body;
 }
 
-function buildMessage({ title, body, data, time }: PushPayload, { token, timeZone }: PushRecipient): PushMessage {
-  const timeText = time && createTimeFormatter({ timeZone }).formatDateTime(time.getTime());
-  return { token, title, body: [truncateBody(body), timeText].filter(Boolean).join(' · '), data };
+function buildMessage({ title, body, data, time }: PushPayload, recipient: PushRecipient): PushMessage {
+  const timeText = time && createTimeFormatter(recipient).formatDateTime(time.getTime());
+  return { token: recipient.token, title, body: [truncateBody(body), timeText].filter(Boolean).join(' · '), data };
 }
 
 function listTokens(tickets: PushTicket[], status: PushTicket['status']): string[] {

@@ -6,6 +6,7 @@ import { loadUsers } from '../auth/profiles';
 export interface PushRecipient {
   token: string;
   timeZone: string;
+  uses24HourClock?: boolean;
 }
 
 const SETTING_NAMES: Record<PushData['type'], keyof NotificationSettings> = {
@@ -44,7 +45,7 @@ export async function listPushRecipients(
     if (!pushToken || !user?.notificationSettings[SETTING_NAMES[data.type]]) continue;
     const membership = await collections.memberships.findOne({ userId, status: 'active' });
     if (await canSeeSubject(context, { user, sessionId, membership }, data))
-      recipients.push({ token: pushToken, timeZone: user.timeZone });
+      recipients.push({ token: pushToken, timeZone: user.timeZone, uses24HourClock: user.uses24HourClock });
   }
   return recipients;
 }

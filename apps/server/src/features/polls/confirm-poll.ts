@@ -29,8 +29,8 @@ async function bookVoters(
   if (slotVotes.length === 0) throw createValidationError({ start: 'Nobody has voted for this time.' });
 
   const participants: Participant[] = [];
-  for (const { name, email, phone, timeZone, note } of slotVotes) {
-    const details = { name, email, phoneE164: phone, timeZone, note, status: 'accepted' } as const;
+  for (const { name, email, phone, timeZone, uses24HourClock, note } of slotVotes) {
+    const details = { name, email, phoneE164: phone, timeZone, uses24HourClock, note, status: 'accepted' } as const;
     participants.push(await createParticipant(transaction, meetingType, details));
   }
   const bookingId = await insertBooking(transaction, { meetingType, slot, participants, by: { userId } });

@@ -27,7 +27,13 @@ export interface BookingNotice {
     hostNames: string[];
   };
   /** `participant` is absent for a host. */
-  recipient: { name: string; email: string; timeZone: string; participant?: Pick<Participant, 'id' | 'status'> };
+  recipient: {
+    name: string;
+    email: string;
+    timeZone: string;
+    uses24HourClock?: boolean;
+    participant?: Pick<Participant, 'id' | 'status'>;
+  };
   /** The hosts for a participant; the participants for a host. */
   counterpartNames: string[];
   replyTo?: string;

@@ -35,10 +35,10 @@ export async function buildNotices(
 
   function buildParticipantNotice(
     kind: BookingNotice['kind'],
-    { id, status, name, email, timeZone }: Participant,
+    { id, status, name, email, timeZone, uses24HourClock }: Participant,
   ): AddressedNotice[] {
     if (!email) return [];
-    const recipient = { name, email, timeZone, participant: { id, status } };
+    const recipient = { name, email, timeZone, uses24HourClock, participant: { id, status } };
     const notice = { ...common, kind, recipient, counterpartNames: hostNames, replyTo: hosts[0]?.email };
     return [{ recipient: { name, email }, notice }];
   }
@@ -46,10 +46,11 @@ export async function buildNotices(
   function buildHostNotice(kind: BookingNotice['kind'], userId: string): AddressedNotice[] {
     const host = usersById.get(userId);
     if (!host) return [];
+    const { displayName, email, timeZone, uses24HourClock } = host;
     const notice = {
       ...common,
       kind,
-      recipient: { name: host.displayName, email: host.email, timeZone: host.timeZone },
+      recipient: { name: displayName, email, timeZone, uses24HourClock },
       counterpartNames: participants.filter(({ status }) => status !== 'declined').map(({ name }) => name),
       invitee: invitee && { name: invitee.name, note: invitee.note },
     };

@@ -82,7 +82,8 @@ export async function submitBookingForm(
   const values = await readFormValues(http);
   const props = { published, visitor, start: Date.parse(parseInput(instantSchema, values.start)), form: { values } };
   try {
-    const input = parseInput(publicBookingInputSchema, { ...values, timeZone: visitor.timeZone });
+    const { timeZone, uses24HourClock } = visitor;
+    const input = parseInput(publicBookingInputSchema, { ...values, timeZone, uses24HourClock });
     const idempotencyKey = scopeIdempotencyKey(http, values.idempotencyKey, input);
     const booking = await createPublicBooking({ ...context, idempotencyKey }, published, input);
     return await sendPage(

@@ -14,8 +14,8 @@ export async function enqueueResultEmails(
 ): Promise<void> {
   const { title, replyTo } = await loadPollSender(context, meetingType);
   const end = start + meetingType.durationMin * MINUTE_MS;
-  for (const { email, timeZone } of votes) {
-    const { formatDay, formatTimeRange } = createTimeFormatter({ timeZone });
+  for (const { email, timeZone, uses24HourClock } of votes) {
+    const { formatDay, formatTimeRange } = createTimeFormatter({ timeZone, uses24HourClock });
     const content = {
       subject: `Poll result: ${title}`,
       heading: 'Another time was chosen',

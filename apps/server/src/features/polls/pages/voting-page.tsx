@@ -64,7 +64,8 @@ export async function submitVotingPage(
   const values = await readFormValues(http);
   const selectedStarts = await readSelectedStarts(http);
   try {
-    const input = parseInput(voteInputSchema, { ...values, slotStarts: selectedStarts, timeZone: visitor.timeZone });
+    const { timeZone, uses24HourClock } = visitor;
+    const input = parseInput(voteInputSchema, { ...values, slotStarts: selectedStarts, timeZone, uses24HourClock });
     await createVote(context, published, input);
     const message = `We’re sending ${input.email} a personal link to see or change your vote. If you’ve voted before, your earlier vote stands.`;
     return await sendPage(
