@@ -8,6 +8,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'rea
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ApiContext } from './api/api-context';
 import { createApi, type Api } from './api/create-api';
+import { subscribeToResume } from './api/subscribe-to-resume';
 import { DeviceServicesContext, type DeviceServices } from './device/device-services';
 
 /** Keeps the splash screen up until the fonts, the session and the offline cache are loaded. None needs the network. */
@@ -22,6 +23,8 @@ export function AppProviders({
   useEffect(() => {
     void createApi(deviceServices).then(setApi);
   }, [deviceServices]);
+
+  useEffect(() => api && subscribeToResume(api.sessionRevoker.revokeQueuedSessions), [api]);
 
   useEffect(() => {
     if (isReady) deviceServices.hideSplashScreen();

@@ -2,7 +2,9 @@ import { endpoints } from '@repo/contracts';
 import { createChunkedStorage } from '../src/api/chunked-storage';
 import { createRequestSender } from '../src/api/send-api-request';
 import { serializeCache } from '../src/api/serialize-cache';
+import { loadSessionRevoker } from '../src/api/session-revoker';
 import { loadSessionStore } from '../src/api/session-store';
+import { readStoredText } from './support/device-events';
 import { createDevice, server } from './support/render-app';
 
 async function createSenderWithExpiredToken(replaceFetch) {
@@ -38,6 +40,29 @@ test('a response that breaks the contract is an error', async () => {
   const { sendApiRequest } = await createSenderWithExpiredToken(() => ({ status: 200, text: async () => '{"id":1}' }));
 
   await expect(sendApiRequest(endpoints.getCurrentUser, {})).rejects.toMatchObject({ code: 'invalid_response' });
+});
+
+test('a revocation that cannot reach the server stays queued', async () => {
+  const device = await createDevice();
+  const revoker = await loadSessionRevoker(device);
+  await revoker.enqueueRevocation('queued-token');
+  device.setOnline(false);
+
+  await revoker.revokeQueuedSessions();
+
+  expect(readStoredText(device)).toContain('queued-token');
+});
+
+test('the revocation of a session that has already ended leaves the queue', async () => {
+  const account = await server.createAccount();
+  await account.call(endpoints.signOut);
+  const device = await createDevice();
+  const revoker = await loadSessionRevoker(device);
+  await revoker.enqueueRevocation(account.refreshToken);
+
+  await revoker.revokeQueuedSessions();
+
+  expect(readStoredText(device)).toBe('');
 });
 
 test('a large value is restored whole from entries under 1 MB', async () => {

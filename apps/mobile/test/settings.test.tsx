@@ -2,7 +2,7 @@ import { endpoints } from '@repo/contracts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { bookHostOnMonday, createOwnerAccount, createTeammateAccount } from '../../server/test/support/team-accounts';
 import { suggestTimeZone } from '../src/features/settings/suggest-time-zone';
-import { readStoredText, waitUntilStored } from './support/device-events';
+import { readStoredText, returnToForeground, waitUntilStored } from './support/device-events';
 import { recordRegisteredTokens } from './support/push-tokens';
 import { createDevice, pressButton, renderApp, server, typeText } from './support/render-app';
 
@@ -24,6 +24,17 @@ test('the offered device time zone is saved to the profile', async () => {
   await pressButton(/^Use this phone’s time zone/);
 
   await waitFor(async () => expect((await account.call(endpoints.getCurrentUser)).timeZone).toBe('UTC'));
+});
+
+test('the device’s clock setting is saved to the profile on return to the foreground', async () => {
+  const account = await server.createAccount();
+  const device = await renderApp({ account, path: '/settings' });
+  await screen.findByText('Sign out');
+  device.state.locale.uses24HourClock = false;
+
+  returnToForeground();
+
+  await waitFor(async () => expect((await account.call(endpoints.getCurrentUser)).uses24HourClock).toBe(false));
 });
 
 test('a saved name is shown on the profile card', async () => {
@@ -142,9 +153,44 @@ describe('sign-out', () => {
     await pressButton('Sign out');
 
     await screen.findByText('Welcome back');
-    await waitFor(() => expect(readStoredText(device)).toBe(''));
+    await waitFor(() => expect(Object.keys(device.state.storedEntries)).toEqual(['refresh-tokens-to-revoke']));
     expect(device.push.isRegistered).toBe(false);
     expect(device.state.monitoredUserId).toBeNull();
+  });
+
+  async function signOutOffline(account) {
+    const device = await renderApp({ account, path: '/settings' });
+    await screen.findByText('Sign out');
+    device.setOnline(false);
+    await pressButton('Sign out');
+    await screen.findByText('Welcome back');
+    return device;
+  }
+
+  async function getRefreshStatus({ refreshToken }) {
+    return (await server.send(endpoints.refreshSession, { body: { refreshToken } })).status;
+  }
+
+  test('while offline ends the session on the server after a reconnect', async () => {
+    const account = await server.createAccount();
+    const device = await signOutOffline(account);
+
+    device.setOnline(true);
+
+    await waitFor(() => expect(readStoredText(device)).toBe(''));
+    expect(await getRefreshStatus(account)).toBe(401);
+  });
+
+  test('while offline ends the session on the server after a cold start', async () => {
+    const account = await server.createAccount();
+    const device = await signOutOffline(account);
+    screen.unmount();
+    device.setOnline(true);
+
+    await renderApp({ device });
+
+    await waitFor(() => expect(readStoredText(device)).toBe(''));
+    expect(await getRefreshStatus(account)).toBe(401);
   });
 });
 

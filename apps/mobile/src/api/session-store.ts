@@ -1,6 +1,7 @@
 import { sessionTokensSchema, type SessionTokens } from '@repo/contracts';
 import * as v from 'valibot';
 import type { DeviceServices } from '../device/device-services';
+import { readSecureValue, writeSecureValue } from './secure-value';
 
 const STORAGE_KEY = 'session';
 
@@ -19,19 +20,14 @@ export interface SessionStore {
 }
 
 export async function loadSessionStore({ secureStorage, createUuid }: DeviceServices): Promise<SessionStore> {
-  // An entry that the keystore can no longer decrypt means "signed out", not a start that hangs on the splash screen.
-  const storedText = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
-  const stored = v.safeParse(v.pipe(v.string(), v.parseJson(), sessionSchema), storedText);
-  let session = stored.success ? stored.output : null;
+  let session = await readSecureValue(secureStorage, STORAGE_KEY, sessionSchema);
   const listeners = new Set<() => void>();
 
   async function saveSession(nextSession: Session | null): Promise<void> {
     const isSameSession = nextSession?.id === session?.id;
     session = nextSession;
     if (!isSameSession) listeners.forEach((listener) => listener());
-    await (nextSession
-      ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(nextSession))
-      : secureStorage.removeItem(STORAGE_KEY));
+    await writeSecureValue(secureStorage, STORAGE_KEY, nextSession);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { endpoints } from '@repo/contracts';
-import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useApi } from '../../api/api-context';
+import { assertOnline } from '../../api/online';
 import { useDeviceServices } from '../../device/device-services';
 
 /** Returns a function that removes the session, its offline cache and its push token from the device. */
@@ -13,13 +14,20 @@ export function useEndLocalSession(): () => Promise<void> {
   };
 }
 
-/** Ends the local session even when the server is unreachable. The server's session then expires unused. */
+/** Ends the local session even when the server is unreachable. The server's session then ends on a later resume. */
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
-  const { sendApiRequest } = useApi();
+  const { sendApiRequest, sessionStore, sessionRevoker } = useApi();
+  const { reportError } = useDeviceServices();
   const endLocalSession = useEndLocalSession();
   return useMutation({
     async mutationFn() {
-      if (onlineManager.isOnline()) await sendApiRequest(endpoints.signOut, {}).catch(() => undefined);
+      try {
+        assertOnline();
+        await sendApiRequest(endpoints.signOut, {});
+      } catch {
+        const session = sessionStore.getSession();
+        if (session) await sessionRevoker.enqueueRevocation(session.refreshToken).catch(reportError);
+      }
       await endLocalSession();
     },
   });
