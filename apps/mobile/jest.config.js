@@ -20,7 +20,6 @@ function createProject(platform, testDirectory) {
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
     testEnvironment: '<rootDir>/test/support/test-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-    resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

@@ -26,6 +26,10 @@ timeoutManager.setTimeoutProvider({
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 
+// expo-router/testing-library replaces the first of these modules with the second.
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimated-mock'));
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('./reanimated-mock'));
+
 // Jest has no layout engine, so FlashList is told that it fills a phone screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screenLayout = { x: 0, y: 0, width: 390, height: 844 };
