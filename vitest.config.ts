@@ -22,8 +22,16 @@ export default defineConfig({
           isolate: false,
         },
       },
-      // Both projects name their databases by VITEST_POOL_ID, so groupOrder keeps them from running concurrently.
-      { test: { ...TIMEOUTS, name: 'isolated', include: [ISOLATED_TESTS], sequence: { groupOrder: 1 } } },
+      {
+        test: {
+          ...TIMEOUTS,
+          name: 'isolated',
+          include: [ISOLATED_TESTS],
+          // Databases are named by VITEST_POOL_ID, which two workers can share at the start of a later group.
+          sequence: { groupOrder: 1 },
+          fileParallelism: false,
+        },
+      },
     ],
   },
 });
