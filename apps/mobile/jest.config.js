@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@sentry/react-native',
   '@shopify/flash-list',
-  'lucide-react-native',
   'uqr',
 ];
 
@@ -20,10 +19,12 @@ function createProject(platform, testDirectory) {
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
     testEnvironment: '<rootDir>/test/support/test-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/support/icon-mock.ts' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(screens|svg)/lib/commonjs/',
     ],
   };
 }
@@ -31,6 +32,7 @@ function createProject(platform, testDirectory) {
 module.exports = {
   // test/device covers each branch on Platform.OS. The remaining source is the same on both platforms.
   projects: [createProject('ios', 'test'), createProject('android', 'test/{acceptance,device}')],
+  testSequencer: '<rootDir>/test/support/test-sequencer.js',
   globalSetup: '<rootDir>/test/support/global-setup.js',
   globalTeardown: '<rootDir>/test/support/global-teardown.js',
   // The default would be a single worker on 2 cores.

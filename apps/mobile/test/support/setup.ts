@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 Object.assign(globalThis, globalThis.nodeGlobals);
@@ -14,14 +13,6 @@ configure({ asyncUtilTimeout: 20_000 });
 // Responses of the real server arrive between the steps of a test, so React cannot expect every update inside act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-// The query cache's five-minute garbage collection timers must not keep a worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (timer) => clearInterval(timer),
 });
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));

@@ -16,7 +16,8 @@ export function buildTestDatabaseUrl(name) {
 /** Deletes documents rather than the database, because MongoDB keeps the files of a dropped database open. */
 export async function emptyDatabase(database) {
   const collections = await database.collections();
-  await Promise.all(collections.map((collection) => collection.deleteMany({})));
+  const deletions = collections.map(({ namespace }) => ({ namespace, name: 'deleteMany', filter: {} }));
+  if (deletions.length > 0) await database.client.bulkWrite(deletions);
 }
 
 export async function prepareEmptyDatabase(mongodbUrl) {
