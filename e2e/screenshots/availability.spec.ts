@@ -166,4 +166,6 @@ test('why a time is closed', async ({ page }) => {
   await addFeed(account, 'daily');
   await openApp(page, account, `/why-closed?date=${start.slice(0, 10)}`);
   await captureScreen(page, 'availability/why-closed', 'Overlaps a booking');
+  await page.getByText('Overlaps a booking').click();
+  await captureScreen(page, 'availability/why-closed-booking', 'Confirmed');
 });

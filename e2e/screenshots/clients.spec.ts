@@ -32,6 +32,9 @@ test('a teammate’s client', async ({ page }) => {
   const body = { name: 'Priya Nair', email: 'priya@example.com', notes: 'Prefers mornings. Renewal due in June.' };
   await openApp(page, owner, `/clients/${(await member.call(endpoints.createClient, { body })).id}`);
   await captureScreen(page, 'clients/detail-teammate', 'Rina Shah’s client');
+  await owner.call(endpoints.createClient, { body });
+  await page.goto('/clients');
+  await captureScreen(page, 'clients/list-teammate', 'Rina’s');
 });
 
 test('clients offline', async ({ page }) => {

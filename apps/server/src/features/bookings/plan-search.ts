@@ -29,7 +29,9 @@ function chooseIndex({ hostIds, ownerId }: SearchScope, matchCount: number): Doc
  * The index is chosen here, because MongoDB caches one plan for all words, however common they are.
  */
 export async function planSearch({ collections }: Context, scope: SearchScope, search: string): Promise<BookingQuery> {
-  const words = [...new Set(splitSearchWords(search))];
+  const typedWords = [...new Set(splitSearchWords(search))];
+  // No booking has the empty prefix.
+  const words = typedWords.length > 0 ? typedWords : [''];
   const matchCounts = await Promise.all(
     words.map((word) =>
       collections.bookings.countDocuments(
@@ -38,13 +40,13 @@ export async function planSearch({ collections }: Context, scope: SearchScope, s
       ),
     ),
   );
-  const lowestCount = words.length > 0 ? Math.min(...matchCounts) : 0;
+  const lowestCount = Math.min(...matchCounts);
   return {
-    // With $all, MongoDB scans the index for an arbitrary word. $expr keeps the other words out of the index bounds.
+    // With $all, MongoDB scans the index for an arbitrary word. The double negation keeps the others out of the bounds.
     filter: {
       ...scope,
-      searchPrefixes: words[matchCounts.indexOf(lowestCount)] ?? '',
-      $expr: { $setIsSubset: [words, { $ifNull: ['$searchPrefixes', []] }] },
+      searchPrefixes: words[matchCounts.indexOf(lowestCount)],
+      $nor: words.map((word) => ({ searchPrefixes: { $ne: word } })),
     },
     hint: chooseIndex(scope, lowestCount),
   };
