@@ -142,30 +142,37 @@ describe('sign-out', () => {
     expect((await account.send(endpoints.getCurrentUser)).status).toBe(401);
   });
 
-  test('leaves no cache, push token or monitored user id on the device, also while offline', async () => {
-    const account = await server.createAccount();
+  /** Signs out offline on a device that has a saved cache, a push token and a monitored user id. */
+  async function signOutOffline(account) {
     const device = await renderApp({ account, path: '/settings' });
     device.push.isRegistered = true;
     await waitUntilStored(device, account.email);
     await waitFor(() => expect(device.state.monitoredUserId).toBe(account.id));
     device.setOnline(false);
-
-    await pressButton('Sign out');
-
-    await screen.findByText('Welcome back');
-    await waitFor(() => expect(Object.keys(device.state.storedEntries)).toEqual(['refresh-tokens-to-revoke']));
-    expect(device.push.isRegistered).toBe(false);
-    expect(device.state.monitoredUserId).toBeNull();
-  });
-
-  async function signOutOffline(account) {
-    const device = await renderApp({ account, path: '/settings' });
-    await screen.findByText('Sign out');
-    device.setOnline(false);
     await pressButton('Sign out');
     await screen.findByText('Welcome back');
     return device;
   }
+
+  test('while offline leaves only the queued refresh token in storage', async () => {
+    const account = await server.createAccount();
+
+    const device = await signOutOffline(account);
+
+    await waitFor(() => expect(readStoredText(device)).toBe(JSON.stringify([account.refreshToken])));
+  });
+
+  test('while offline unregisters the device from pushes', async () => {
+    const device = await signOutOffline(await server.createAccount());
+
+    expect(device.push.isRegistered).toBe(false);
+  });
+
+  test('while offline clears the monitored user id', async () => {
+    const device = await signOutOffline(await server.createAccount());
+
+    await waitFor(() => expect(device.state.monitoredUserId).toBeNull());
+  });
 
   async function getRefreshStatus({ refreshToken }) {
     return (await server.send(endpoints.refreshSession, { body: { refreshToken } })).status;

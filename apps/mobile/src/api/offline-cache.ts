@@ -9,7 +9,7 @@ import type { SessionStore } from './session-store';
 
 const MAX_AGE_MS = 30 * DAY_MS;
 
-/** Increase it when this code would misread a persisted response of an earlier release: older caches are then discarded. */
+/** Increasing it discards older caches. Do so when this code would misread a response that an earlier release saved. */
 const CACHE_VERSION = '1';
 
 const DEHYDRATE_OPTIONS: DehydrateOptions = {

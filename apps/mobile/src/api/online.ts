@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { showErrorToast } from '../ui/toast';
 import { RequestError } from './request-error';
 
-/** Refuses a write while offline. Writes are never queued. */
+/** Refuses a write while offline. Only a sign-out is retried later, by `SessionRevoker`. */
 export function assertOnline(): void {
   if (!onlineManager.isOnline()) throw new RequestError('offline');
 }

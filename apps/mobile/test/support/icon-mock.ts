@@ -1,4 +1,4 @@
-// Replaces every Lucide icon. Icons are hidden from queries, and their SVG elements would be a third of the rendered tree.
+// Replaces every Lucide icon. Queries ignore icons, and rendering their SVG elements slows every screen test.
 export default function IconMock() {
   return null;
 }

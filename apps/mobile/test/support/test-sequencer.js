@@ -6,7 +6,7 @@ function isAndroidTest({ context }) {
 
 /**
  * Starts one worker on iOS and the next on Android. With an empty cache, workers that start on the same platform
- * transform the same modules concurrently, and both pay for it.
+ * transform the same modules concurrently, which duplicates the work.
  */
 module.exports = class extends DefaultSequencer {
   sort(tests) {

@@ -75,7 +75,7 @@ test.each(['Олена Ковальчук', 'Γιώργος Παπαδόπουλ
   },
 );
 
-test('a Thai tone mark is printed after the ring of SARA AM', async () => {
+test('a Thai tone mark is printed after the NIKHAHIT of SARA AM', async () => {
   const { text } = await createPdf({ name: '\u0E19\u0E49\u0E33' });
 
   expect(text.replaceAll(' ', '')).toContain('\u0E19\u0E4D\u0E49\u0E32');

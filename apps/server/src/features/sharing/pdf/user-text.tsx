@@ -34,7 +34,7 @@ function replaceUnprintableCharacters(text: string): string {
   return text.replace(EMOJI_PATTERN, '').replace(UNSUPPORTED_SCRIPT_PATTERN, '□').replaceAll('\t', ' ').trim();
 }
 
-/** The renderer has no Thai shaper, and would draw the ring of SARA AM over a tone mark instead of below it. */
+/** Decomposes SARA AM and moves its NIKHAHIT before the tone mark. The renderer has no Thai shaper, and overlaps them. */
 function shapeThai(text: string): string {
   return text.replace(/([\u0E48-\u0E4B])\u0E33/g, '\u0E4D$1\u0E32');
 }
